@@ -58,7 +58,7 @@ function filterAndDownsample(
   const lastTap = taps.length - 1;
   for (let index = 0, start = 0; index < outputCount; index++, start += factor) {
     let sum = 0;
-    for (let tap = 0, left = start, right = start + lastTap; left < right; ) {
+    for (let tap = 0, left = start, right = start + lastTap; left < right;) {
       sum += taps[tap++] * (input[left++] + input[right--]);
     }
     output[index] = sum;
