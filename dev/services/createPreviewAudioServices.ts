@@ -1,0 +1,5 @@
+import type { AudioServices } from '@/src/services/audio';
+
+export function createPreviewAudioServices(): AudioServices {
+  return {};
+}

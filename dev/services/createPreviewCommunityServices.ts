@@ -1,0 +1,5 @@
+import type { CommunityServices } from '@/src/services/community';
+
+export function createPreviewCommunityServices(): CommunityServices {
+  return {};
+}

@@ -1,0 +1,3 @@
+export const WAVEFORMS = ['sine', 'square', 'triangle'] as const;
+
+export type Waveform = (typeof WAVEFORMS)[number];

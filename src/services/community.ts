@@ -1,0 +1,2 @@
+/** Network access and token storage. */
+export type CommunityServices = Record<never, never>;

@@ -1,0 +1,5 @@
+import type { AudioServices } from '../audio';
+
+export function createNativeAudioServices(): AudioServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { CommunityServices } from '../community';
+
+export function createNativeCommunityServices(): CommunityServices {
+  return {};
+}

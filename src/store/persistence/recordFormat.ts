@@ -1,0 +1,31 @@
+import { z } from 'zod';
+import type { ZodType } from 'zod';
+
+/** Raising this requires a migration from every earlier version in `decodeRecord`. */
+const SCHEMA_VERSION = 1;
+
+export const STORAGE_KEY_PREFIX = 'antinode/';
+
+const envelopeSchema = z.object({ version: z.literal(SCHEMA_VERSION), record: z.unknown() });
+
+export function getCollectionKeyPrefix(collectionName: string): string {
+  return `${STORAGE_KEY_PREFIX}${collectionName}/`;
+}
+
+/** Returns a new key under which the unreadable value of `key` is kept. */
+export function createUnreadableKey(key: string): string {
+  return `${STORAGE_KEY_PREFIX}unreadable/${Date.now()}/${key}`;
+}
+
+export function encodeRecord(record: unknown): string {
+  return JSON.stringify({ version: SCHEMA_VERSION, record });
+}
+
+/** Returns undefined if `text` is not JSON, has another version or fails `schema`. */
+export function decodeRecord(text: string, schema: ZodType): unknown {
+  try {
+    return schema.parse(envelopeSchema.parse(JSON.parse(text)).record);
+  } catch {
+    return undefined;
+  }
+}

@@ -1,0 +1,1 @@
+export const SNAPSHOTS_PERSISTED_SLICES = [] as const;
