@@ -1,1 +1,3 @@
-export const SNAPSHOTS_PERSISTED_SLICES = [] as const;
+import { snapshotsSlice } from './snapshotsSlice';
+
+export const SNAPSHOTS_PERSISTED_SLICES = [snapshotsSlice] as const;
