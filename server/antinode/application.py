@@ -9,19 +9,19 @@ from starlette.middleware.cors import CORSMiddleware
 from antinode.api import create_api
 from antinode.body_limit import MAX_BODY_BYTES, JsonBodyLimitMiddleware
 from antinode.config import Settings
-from antinode.database import create_database_engine
 from antinode.error_handlers import register_error_handlers
 from antinode.live.broadcaster import Broadcaster
+from antinode.session_pool import SessionPool
 
 
 @asynccontextmanager
 async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
     settings: Settings = app.state.settings
-    app.state.engine = create_database_engine(settings)
-    app.state.broadcaster = Broadcaster(settings.database_url, app.state.engine)
+    app.state.session_pool = SessionPool(settings)
+    app.state.broadcaster = Broadcaster(settings.database_url, app.state.session_pool)
     async with app.state.broadcaster.run_in_background():
         yield
-    await app.state.engine.dispose()
+    await app.state.session_pool.engine.dispose()
 
 
 def create_app(settings: Settings) -> FastAPI:

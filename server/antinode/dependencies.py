@@ -12,6 +12,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from antinode.config import Settings
 from antinode.database import create_session
+from antinode.session_pool import SessionPool
 
 
 async def get_settings(request: Request) -> Settings:
@@ -21,7 +22,15 @@ async def get_settings(request: Request) -> Settings:
 
 async def open_database(request: Request) -> AsyncIterator[AsyncSession]:
     """Yield the request's session. Services commit; anything uncommitted is rolled back."""
-    async with create_session(request.app.state.engine) as database:
+    pool: SessionPool = request.app.state.session_pool
+    async with pool.open_session(is_read_only=request.method == "GET") as database:
+        yield database
+
+
+async def open_unqueued_database(request: Request) -> AsyncIterator[AsyncSession]:
+    """For a route that waits on SMTP between transactions, and must not hold a pool slot then."""
+    pool: SessionPool = request.app.state.session_pool
+    async with create_session(pool.engine) as database:
         yield database
 
 
@@ -38,4 +47,5 @@ async def get_client_network(request: Request) -> str:
 
 AppSettings = Annotated[Settings, Depends(get_settings)]
 Database = Annotated[AsyncSession, Depends(open_database, scope="function")]
+UnqueuedDatabase = Annotated[AsyncSession, Depends(open_unqueued_database, scope="function")]
 ClientNetwork = Annotated[str, Depends(get_client_network)]

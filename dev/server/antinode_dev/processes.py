@@ -20,6 +20,11 @@ def find_free_port() -> int:
         return int(listener.getsockname()[1])
 
 
+def build_environment(settings: dict[str, str]) -> dict[str, str]:
+    """Return this process's environment plus `settings`, whose keys are `Settings` fields."""
+    return os.environ | {name.upper(): value for name, value in settings.items()}
+
+
 def wait_until_healthy(process: subprocess.Popen[bytes], base_url: str, log_path: Path) -> None:
     deadline = time.monotonic() + STARTUP_TIMEOUT_SECONDS
     with httpx.Client(trust_env=False) as client:
@@ -33,7 +38,7 @@ def wait_until_healthy(process: subprocess.Popen[bytes], base_url: str, log_path
 
 @contextmanager
 def run_api_process(
-    environment: dict[str, str], log_path: Path, *uvicorn_arguments: str
+    settings: dict[str, str], log_path: Path, *uvicorn_arguments: str
 ) -> Iterator[str]:
     """Run one Uvicorn worker and yield its base URL."""
     port = find_free_port()
@@ -41,7 +46,7 @@ def run_api_process(
     with log_path.open("wb") as log_file:
         process = subprocess.Popen(
             [sys.executable, "-m", "uvicorn", *address_arguments, *uvicorn_arguments],
-            env=os.environ | environment,
+            env=build_environment(settings),
             stdout=log_file,
             stderr=subprocess.STDOUT,
         )

@@ -7,7 +7,7 @@ from antinode.accounts.models import Account
 from antinode.accounts.schemas import AccountUpdate, MemberList, UserProfile, build_profile
 from antinode.auth.dependencies import CurrentCaller, LockedCaller
 from antinode.dependencies import AppSettings, Database
-from antinode.errors import ErrorCode, declare_errors
+from antinode.errors import ApiError, ErrorCode, declare_errors
 
 router = APIRouter(
     prefix="/account", tags=["account"], responses=declare_errors(ErrorCode.UNAUTHENTICATED)
@@ -15,8 +15,11 @@ router = APIRouter(
 
 
 @router.get("")
-async def get_account(database: Database, caller: LockedCaller) -> UserProfile:
-    return build_profile(await database.get_one(Account, caller.account_id))
+async def get_account(database: Database, caller: CurrentCaller) -> UserProfile:
+    account = await database.get(Account, caller.account_id)
+    if account is None:  # Deleted since the token was checked.
+        raise ApiError(ErrorCode.UNAUTHENTICATED)
+    return build_profile(account)
 
 
 @router.patch("")

@@ -8,7 +8,7 @@ from antinode.auth.schemas import (
     SignInResult,
     SignInVerification,
 )
-from antinode.dependencies import AppSettings, ClientNetwork, Database
+from antinode.dependencies import AppSettings, ClientNetwork, Database, UnqueuedDatabase
 from antinode.errors import ErrorCode, declare_errors
 
 router = APIRouter(prefix="/auth", tags=["auth"])
@@ -16,7 +16,10 @@ router = APIRouter(prefix="/auth", tags=["auth"])
 
 @router.post("/code", responses=declare_errors(ErrorCode.RATE_LIMITED, ErrorCode.MAIL_UNAVAILABLE))
 async def request_sign_in_code(
-    body: SignInCodeRequest, database: Database, settings: AppSettings, network: ClientNetwork
+    body: SignInCodeRequest,
+    database: UnqueuedDatabase,
+    settings: AppSettings,
+    network: ClientNetwork,
 ) -> SignInCodeReceipt:
     """Mails a six-digit code. The response does not reveal whether an account exists."""
     return await codes.send_sign_in_code(database, settings, body.email, body.language, network)

@@ -8,15 +8,15 @@ from uuid import UUID
 
 import psycopg
 from sqlalchemy import ARRAY, Uuid, any_, cast, exists
-from sqlalchemy.ext.asyncio import AsyncEngine
 from sqlmodel import col, func, select
 
 from antinode.accounts.models import Block
 from antinode.auth.models import AuthSession
-from antinode.database import CONNECT_TIMEOUT_SECONDS, create_session
+from antinode.database import CONNECT_TIMEOUT_SECONDS
 from antinode.live.notifications import CHANNEL, Notification
 from antinode.live.schemas import CloseCode, LiveEventType
 from antinode.live.subscription import Subscription
+from antinode.session_pool import SessionPool
 
 logger = logging.getLogger(__name__)
 
@@ -25,9 +25,9 @@ KEEPALIVE_SECONDS = 10
 
 
 class Broadcaster:
-    def __init__(self, database_url: str, engine: AsyncEngine) -> None:
+    def __init__(self, database_url: str, session_pool: SessionPool) -> None:
         self._database_url = database_url
-        self._engine = engine
+        self._session_pool = session_pool
         self._subscriptions: set[Subscription] = set()
         self._is_listening = asyncio.Event()
 
@@ -108,7 +108,7 @@ class Broadcaster:
         is_blocking = exists().where(
             col(Block.blocker_id) == AuthSession.account_id, col(Block.blocked_id) == author_id
         )
-        async with create_session(self._engine) as database:
+        async with self._session_pool.open_session(is_read_only=True) as database:
             rows = await database.exec(
                 select(AuthSession.id, is_blocking).where(
                     col(AuthSession.id) == any_(cast(session_ids, ARRAY(Uuid))),

@@ -6,8 +6,7 @@ from pydantic import ValidationError
 from sqlalchemy.exc import SQLAlchemyError
 
 from antinode.auth.service import authenticate_token
-from antinode.database import create_session
-from antinode.errors import ApiError
+from antinode.errors import ApiError, ErrorCode
 from antinode.live.broadcaster import Broadcaster
 from antinode.live.schemas import CloseCode, LiveAuthentication
 from antinode.live.subscription import Subscription
@@ -25,12 +24,15 @@ async def authenticate_socket(websocket: WebSocket, subscription: Subscription) 
         if message["type"] == "websocket.disconnect":
             raise WebSocketDisconnect(message["code"])
         token = LiveAuthentication.model_validate_json(message.get("text") or "").token
-        async with create_session(state.engine) as database:
+        async with state.session_pool.open_session(is_read_only=True) as database:
             caller = await authenticate_token(database, state.settings, token)
     except TimeoutError:
         return CloseCode.AUTHENTICATION_TIMEOUT
-    except (ValidationError, ApiError):
+    except ValidationError:
         return CloseCode.UNAUTHENTICATED
+    except ApiError as error:
+        is_rejected = error.body.code is ErrorCode.UNAUTHENTICATED
+        return CloseCode.UNAUTHENTICATED if is_rejected else CloseCode.TRY_AGAIN
     except SQLAlchemyError:
         return CloseCode.TRY_AGAIN
     subscription.session_id = caller.session_id

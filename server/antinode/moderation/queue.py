@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import literal, select, tuple_, union
+from sqlalchemy import any_, func, literal, select, tuple_, union
 from sqlalchemy.orm import aliased
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -11,7 +11,7 @@ from antinode.accounts.models import Account
 from antinode.moderation.schemas import ReportedPost, ReportedPostPage
 from antinode.posts.cursors import PAGE_SIZE, build_next_cursor, decode_cursor
 from antinode.posts.models import Post, Report
-from antinode.posts.queries import IS_HIDDEN, SELECT_POSTS
+from antinode.posts.queries import IS_HIDDEN, SELECT_POSTS, parse_rows
 
 _hidden_post = aliased(Post)
 
@@ -28,7 +28,9 @@ _SORT_ORDER = [column.desc() for column in _SORT_COLUMNS]
 async def get_queue_page(
     database: AsyncSession, viewer_id: UUID, cursor: str | None
 ) -> ReportedPostPage:
-    page_ids = select(col(Post.id)).where(col(Post.id).in_(QUEUED_POST_IDS))
+    # With IN instead of an array, PostgreSQL scans all posts once a few thousand are queued.
+    is_queued = col(Post.id) == any_(func.array(QUEUED_POST_IDS.scalar_subquery()))
+    page_ids = select(col(Post.id)).where(is_queued)
     if cursor:
         position = tuple_(*map(literal, decode_cursor(cursor)))
         page_ids = page_ids.where(tuple_(*_SORT_COLUMNS) < position)
@@ -41,5 +43,5 @@ async def get_queue_page(
     )
     connection = await database.connection()
     rows = await connection.execute(statement, {"viewer_id": viewer_id})
-    posts = [ReportedPost.model_validate(row._asdict()) for row in rows]
+    posts = parse_rows(rows, ReportedPost)
     return ReportedPostPage(posts=posts[:PAGE_SIZE], next_cursor=build_next_cursor(posts))

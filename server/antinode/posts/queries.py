@@ -1,9 +1,20 @@
 """Statements that read posts as `FeedPost` rows. They are built once, at import."""
 
-from typing import Any
+from typing import Any, TypeVar
 from uuid import UUID
 
-from sqlalchemy import Select, Uuid, bindparam, case, exists, func, literal_column, select, tuple_
+from sqlalchemy import (
+    Result,
+    Select,
+    Uuid,
+    bindparam,
+    case,
+    exists,
+    func,
+    literal_column,
+    select,
+    tuple_,
+)
 from sqlalchemy.orm import aliased
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -12,6 +23,8 @@ from antinode.accounts.models import Account, Block
 from antinode.posts.cursors import PAGE_SIZE, build_next_cursor, decode_cursor
 from antinode.posts.models import Like, Post, Report
 from antinode.posts.schemas import FeedPage, FeedPost, PostStatus
+
+PostT = TypeVar("PostT", bound=FeedPost)
 
 _viewer_id = bindparam("viewer_id", type_=Uuid[UUID]())
 _own_like = aliased(Like)
@@ -67,11 +80,17 @@ _SELECT_NEXT_PAGE = _SELECT_FIRST_PAGE.where(
 )
 
 
+def parse_rows(result: Result[*tuple[Any, ...]], model: type[PostT]) -> list[PostT]:
+    # Row._asdict() would rebuild the list of column names for every row.
+    column_names = tuple(result.keys())
+    return [model.model_validate(dict(zip(column_names, row, strict=True))) for row in result.all()]
+
+
 async def get_feed_post(database: AsyncSession, viewer_id: UUID, post_id: UUID) -> FeedPost:
     """The caller has locked or inserted the post."""
     connection = await database.connection()
     result = await connection.execute(_SELECT_POST, {"viewer_id": viewer_id, "post_id": post_id})
-    return FeedPost.model_validate(result.one()._asdict())
+    return parse_rows(result, FeedPost)[0]
 
 
 async def get_feed_page(database: AsyncSession, viewer_id: UUID, cursor: str | None) -> FeedPage:
@@ -79,5 +98,5 @@ async def get_feed_page(database: AsyncSession, viewer_id: UUID, cursor: str | N
     position = decode_cursor(cursor)._asdict() if cursor else {}
     connection = await database.connection()
     rows = await connection.execute(statement, {"viewer_id": viewer_id, **position})
-    posts = [FeedPost.model_validate(row._asdict()) for row in rows]
+    posts = parse_rows(rows, FeedPost)
     return FeedPage(posts=posts[:PAGE_SIZE], next_cursor=build_next_cursor(posts))
