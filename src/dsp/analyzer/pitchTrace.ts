@@ -30,6 +30,8 @@ export interface PathSink {
 export interface PitchTrace {
   /** Adds one frame; null leaves a gap. */
   append(frequencyHz: number | null): void;
+  /** Calls `listener` after every `append`. Returns the function that ends the calls. */
+  subscribe(listener: () => void): () => void;
   /** The smallest range that holds every reading of the last 30 seconds. */
   findRange(): TraceRange;
   /** Draws the line with the newest frame at the right edge. Returns that frame's `y`, or null. */
@@ -80,10 +82,16 @@ function drawLine(octaves: Float64Array, sink: PathSink, area: TraceArea): numbe
 export function createPitchTrace({ sampleRate }: { sampleRate: number }): PitchTrace {
   // Octaves above BASE_HZ, oldest first; NaN marks a frame without a reading.
   const octaves = new Float64Array(Math.round((TRACE_SECONDS * sampleRate) / FRAME_SIZE)).fill(NaN);
+  const listeners = new Set<() => void>();
   return {
     append(frequencyHz) {
       octaves.copyWithin(0, 1);
       octaves[octaves.length - 1] = frequencyHz === null ? NaN : Math.log2(frequencyHz / BASE_HZ);
+      listeners.forEach((listener) => listener());
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
     },
     findRange: () => findRange(octaves),
     draw: (sink, area) => drawLine(octaves, sink, area),

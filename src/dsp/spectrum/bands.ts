@@ -1,3 +1,5 @@
+import { convertDbToPower, convertPowerToDb } from '../level';
+
 import { convertPositionToHz } from './logAxis';
 
 export const BAND_COUNT = 12;
@@ -41,4 +43,11 @@ export function computePercentages(values: readonly number[]): number[] {
 
 export function findLoudestBand(bandsDb: readonly number[]): number {
   return bandsDb.indexOf(Math.max(...bandsDb));
+}
+
+/** The level of all bands together. A band at 0 dB is silent and adds nothing. */
+export function computeTotalLevel(bandsDb: readonly number[]): number {
+  const audibleBandsDb = bandsDb.filter((levelDb) => levelDb > 0);
+  const power = audibleBandsDb.reduce((sum, levelDb) => sum + convertDbToPower(levelDb), 0);
+  return Math.max(0, convertPowerToDb(power));
 }

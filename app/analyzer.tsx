@@ -1,0 +1,1 @@
+export { AnalyzerScreen as default } from '@/src/components/analyzer/AnalyzerScreen';

@@ -1,0 +1,1 @@
+export { SnapshotListScreen as default } from '@/src/components/snapshots/SnapshotListScreen';

@@ -1,0 +1,36 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MAX_FREQUENCY_HZ, MIN_FREQUENCY_HZ } from '@/src/data/limits';
+import type { AnalyzerReadout } from '@/src/hooks/analysis/useAnalyzer';
+import { useReadout } from '@/src/hooks/useReadoutChannel';
+import type { ReadoutChannel } from '@/src/hooks/useReadoutChannel';
+
+import { Button } from '../ui/Button';
+
+export function SaveAsToneButton({
+  readouts,
+}: {
+  readouts: ReadoutChannel<AnalyzerReadout>;
+}): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const hasReading = useReadout(readouts, ({ frequencyHz }) => frequencyHz !== null);
+
+  function handlePress(): void {
+    const { frequencyHz } = readouts.getValue();
+    if (frequencyHz === null) return;
+    const hz = Math.min(MAX_FREQUENCY_HZ, Math.max(MIN_FREQUENCY_HZ, frequencyHz)).toFixed(1);
+    router.push({ pathname: '/save-tone', params: { hz, waveform: 'sine' } });
+  }
+
+  return (
+    <Button
+      icon="star-outline"
+      label={t('analyzer.saveAsTone')}
+      isDisabled={!hasReading}
+      onPress={handlePress}
+    />
+  );
+}
