@@ -9,7 +9,7 @@ export interface NotePosition {
   cents: number;
 }
 
-const A4_NOTE_NUMBER = 69;
+export const A4_NOTE_NUMBER = 69;
 export const SEMITONES_PER_OCTAVE = 12;
 const CENTS_PER_SEMITONE = 100;
 

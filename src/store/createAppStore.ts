@@ -9,6 +9,7 @@ import { registerStorageListeners } from './persistence/registerStorageListeners
 import { registerPlaybackListeners } from './playback/registerPlaybackListeners';
 import { rootReducer } from './rootReducer';
 import { registerSessionListeners } from './sessions/registerSessionListeners';
+import { registerLanguageListener } from './settings/registerLanguageListener';
 import type { AppDispatch, AppStore, RootState, StoreDependencies } from './types';
 
 export function createAppStore(services: Services): AppStore {
@@ -20,6 +21,7 @@ export function createAppStore(services: Services): AppStore {
 
   const { middleware, startListening } = createListenerMiddleware<RootState, AppDispatch>();
   registerStorageListeners(startListening);
+  registerLanguageListener(startListening, dependencies);
   registerPlaybackListeners(startListening, dependencies);
   registerSessionListeners(startListening, dependencies);
   registerCommunityListeners(startListening, dependencies);

@@ -1,12 +1,13 @@
 /** From the quietest level to the loudest, rising in lightness. */
 export const HEATMAP_GRADIENT = [
   '#000000',
-  '#1b0b3f',
-  '#4a0f6b',
-  '#8a1f6c',
-  '#cc3a4b',
-  '#ff6600',
-  '#ffb42e',
+  '#0d0622',
+  '#260b4d',
+  '#5c126e',
+  '#a32a60',
+  '#e8502c',
+  '#ff8a0a',
+  '#ffc947',
   '#fff6c8',
 ] as const;
 

@@ -1,0 +1,1 @@
+export { BassStringsSheet as default } from '@/src/components/tuner/BassStringsSheet';

@@ -1,0 +1,1 @@
+export { CarrierSheet as default } from '@/src/components/binaural/CarrierSheet';

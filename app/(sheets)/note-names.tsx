@@ -1,0 +1,1 @@
+export { NoteNamingSheet as default } from '@/src/components/tuner/NoteNamingSheet';

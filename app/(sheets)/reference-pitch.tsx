@@ -1,0 +1,1 @@
+export { ReferencePitchSheet as default } from '@/src/components/tuner/ReferencePitchSheet';

@@ -1,0 +1,1 @@
+export { ResequencerAboutSheet as default } from '@/src/components/resequencer/ResequencerAboutSheet';

@@ -1,0 +1,1 @@
+export { BellSheet as default } from '@/src/components/session/BellSheet';

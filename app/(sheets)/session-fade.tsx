@@ -1,0 +1,1 @@
+export { FadeSheet as default } from '@/src/components/session/FadeSheet';

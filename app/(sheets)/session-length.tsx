@@ -1,0 +1,1 @@
+export { SessionLengthSheet as default } from '@/src/components/session/SessionLengthSheet';

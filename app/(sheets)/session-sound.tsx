@@ -1,0 +1,1 @@
+export { SessionSoundSheet as default } from '@/src/components/session/SessionSoundSheet';

@@ -1,0 +1,1 @@
+export { TuningSheet as default } from '@/src/components/tuner/TuningSheet';

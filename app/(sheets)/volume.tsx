@@ -1,0 +1,1 @@
+export { VolumeSheet as default } from '@/src/components/playback/VolumeSheet';

@@ -1,0 +1,1 @@
+export { BinauralScreen as default } from '@/src/components/binaural/BinauralScreen';

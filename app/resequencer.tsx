@@ -1,0 +1,1 @@
+export { ResequencerScreen as default } from '@/src/components/resequencer/ResequencerScreen';

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+
+import type { Accidental } from '@/src/dsp/notes';
+import type { Tuner } from '@/src/hooks/tuner/useTuner';
+
+import { PlotArea } from '../ui/PlotArea';
+
+import { computeGaugeGeometry } from './gaugeGeometry';
+import { GaugeNeedle } from './GaugeNeedle';
+import { GaugeScale } from './GaugeScale';
+import { NoteDisplay } from './NoteDisplay';
+import type { IdleStatus } from './NoteDisplay';
+
+interface CentsGaugeProps {
+  tuner: Tuner;
+  accidental: Accidental;
+  idleStatus: IdleStatus;
+}
+
+export function CentsGauge({
+  tuner: { readouts, plotValues },
+  accidental,
+  idleStatus,
+}: CentsGaugeProps): ReactElement {
+  return (
+    <PlotArea minHeight={184} style={{ flexGrow: 2 }}>
+      {(size) => {
+        const geometry = computeGaugeGeometry(size);
+        return (
+          <>
+            <GaugeScale geometry={geometry} />
+            <GaugeNeedle
+              size={size}
+              geometry={geometry}
+              needleCents={plotValues.needleCents}
+              readouts={readouts}
+            />
+            <NoteDisplay
+              geometry={geometry}
+              readouts={readouts}
+              accidental={accidental}
+              idleStatus={idleStatus}
+            />
+          </>
+        );
+      }}
+    </PlotArea>
+  );
+}

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text } from 'react-native';
+
+import type { NoteName } from '@/src/hooks/useNoteNames';
+import { fontFamily } from '@/src/theme';
+import type { PaletteColor } from '@/src/theme';
+
+import { AppText } from './AppText';
+
+interface NoteTextProps {
+  note: NoteName;
+  color?: PaletteColor;
+}
+
+/** A monospaced note name on one line. Its sign is set in Inter, since JetBrains Mono lacks it. */
+export function NoteText({ note, color }: NoteTextProps): ReactElement {
+  return (
+    <AppText
+      variant="value"
+      color={color}
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      style={note.text.length > 3 && styles.compact}
+    >
+      {note.natural}
+      <Text style={styles.sign}>{note.accidentalSign}</Text>
+      {note.octave}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  sign: { fontFamily: fontFamily.semibold },
+  compact: { fontSize: 13 },
+});

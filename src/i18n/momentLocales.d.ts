@@ -1,0 +1,2 @@
+// moment's locale files register themselves on import and have no type declarations.
+declare module 'moment/locale/*';
