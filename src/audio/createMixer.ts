@@ -18,14 +18,14 @@ export interface Mixer {
 
 /** Starts, changes and stops the voices of `pool` so that they match a program. */
 export function createMixer(pool: VoicePool, emitEvent: (event: PlayerEvent) => void): Mixer {
-  let scheduled: { sessionId: string; cues: SessionCues } | null = null;
+  let scheduled: { key: string; cues: SessionCues } | null = null;
   let playing: { key: string; cues?: SessionCues; voice: Voice } | null = null;
   let releasedVoice: Voice | null = null;
 
   function applySession(session: SessionProgram | null, levels: CueLevels, time: number): void {
     const remainingSec = Math.max(0, ((session?.deadlineMs ?? 0) - Date.now()) / 1000);
     const isOnTime =
-      scheduled?.sessionId === session?.id &&
+      scheduled?.key === session?.key &&
       Math.abs(Math.max(0, (scheduled?.cues.endTime ?? 0) - time) - remainingSec) <
         MAX_CLOCK_ERROR_SEC;
     if (isOnTime) {
@@ -34,7 +34,7 @@ export function createMixer(pool: VoicePool, emitEvent: (event: PlayerEvent) => 
     }
     scheduled?.cues.cancel(time);
     scheduled = session && {
-      sessionId: session.id,
+      key: session.key,
       cues: scheduleSessionCues(pool, time, {
         ...session,
         endTime: time + Math.max(RAMP_SEC, remainingSec),

@@ -9,7 +9,8 @@ export interface ToneProgram {
 }
 
 export interface SessionProgram {
-  id: string;
+  /** A new key reschedules the bells, the fade and the chime. */
+  key: string;
   /** The wall-clock deadline. A session whose deadline has passed only sounds its chime. */
   deadlineMs: number;
   durationSec: number;

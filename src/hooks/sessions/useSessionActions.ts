@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { selectLacksHeadphones } from '@/src/store/playback/playbackSelectors';
 import { selectActiveSession } from '@/src/store/sessions/currentSessionSlice';
 import { cancelSession, startSession } from '@/src/store/sessions/sessionThunks';
 import type { SessionRequest } from '@/src/store/sessions/sessionThunks';
@@ -30,7 +31,9 @@ export function useSessionActions(): SessionActions {
 
   return {
     async requestSessionStart(request) {
-      if (selectActiveSession(store.getState()) && !(await confirmEnd())) return;
+      const state = store.getState();
+      const canStart = !selectLacksHeadphones(state, request.sound ?? null);
+      if (canStart && selectActiveSession(state) && !(await confirmEnd())) return;
       store.dispatch(startSession(request));
     },
     async requestSessionEnd() {

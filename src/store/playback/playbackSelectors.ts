@@ -13,12 +13,16 @@ export function selectExistingSound(state: RootState, sound: Sound | null): Soun
   return (findPresetTone(sound.toneId) ?? selectCustomToneById(state, sound.toneId)) ? sound : null;
 }
 
+/** Returns the sound that plays or is paused outside a session. */
+export function selectStandaloneSound(state: RootState): Sound | null {
+  return selectExistingSound(state, state.playback.sound);
+}
+
 /** Returns the one sound that plays, apart from the tuner's reference tone and the chime. */
 export function selectPlayingSound(state: RootState): Sound | null {
-  const { sound, isPaused } = state.playback;
   const session = selectRunningAudioSession(state);
   if (session) return selectExistingSound(state, session.sound);
-  return isPaused ? null : selectExistingSound(state, sound);
+  return state.playback.isPaused ? null : selectStandaloneSound(state);
 }
 
 export function selectIsSoundPlaying(state: RootState, sound: Sound): boolean {

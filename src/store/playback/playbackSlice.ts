@@ -6,6 +6,7 @@ import type { Sound } from './sound';
 interface PlaybackState {
   /** The sound outside a session. A running session holds its own. */
   sound: Sound | null;
+  startedAtMs: number;
   isPaused: boolean;
   /** The tuner's tone. `id` differs for each request, so a repeated request sounds again. */
   referenceTone: { id: string; hz: number } | null;
@@ -17,6 +18,7 @@ interface PlaybackState {
 
 const initialState: PlaybackState = {
   sound: null,
+  startedAtMs: 0,
   isPaused: false,
   referenceTone: null,
   chimingSessionId: null,
@@ -30,10 +32,10 @@ export const playbackSlice = createSlice({
   name: 'playback',
   initialState,
   reducers: {
-    soundStarted: (state, { payload }: PayloadAction<Sound>) => ({
+    soundStarted: (state, { payload }: PayloadAction<{ sound: Sound; startedAtMs: number }>) => ({
       ...state,
       ...SILENCE,
-      sound: payload,
+      ...payload,
     }),
     soundStopped: (state) => ({ ...state, ...SILENCE }),
     soundPaused: (state) => ({

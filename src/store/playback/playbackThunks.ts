@@ -27,7 +27,7 @@ export function playSound(sound: Sound): AppThunk {
     if (selectIsSoundPlaying(state, sound)) return;
     if (selectLacksHeadphones(state, sound)) dispatch(setHeadphonePromptVisible(true));
     else if (selectRunningAudioSession(state)) dispatch(setSessionSound(sound));
-    else dispatch(soundStarted(sound));
+    else dispatch(soundStarted({ sound, startedAtMs: Date.now() }));
   };
 }
 

@@ -36,7 +36,7 @@ function selectResequencerLayers(state: RootState): ToneLayer[] {
   ];
 }
 
-export function selectToneOfSound(state: RootState, sound: Sound): ToneProgram | null {
+function selectToneOfSound(state: RootState, sound: Sound): ToneProgram | null {
   const { generatorHz, generatorWaveform, carrierHz } = selectSoundSettings(state);
   switch (sound.kind) {
     case 'tone': {
@@ -84,7 +84,7 @@ function selectSessionProgram(state: RootState): SessionProgram | null {
   const session = isChiming ? currentSession : selectRunningAudioSession(state);
   if (!session) return null;
   return {
-    id: session.id,
+    key: `${session.id}/${session.bellIntervalMin}/${session.fadeOutSec}`,
     deadlineMs: session.deadlineMs ?? 0,
     durationSec: session.durationSec,
     bellIntervalSec: session.bellIntervalMin * 60,

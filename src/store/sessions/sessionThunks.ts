@@ -165,3 +165,13 @@ export function setSessionSound(sound: Sound | null): AppThunk {
     dispatch(stopReferenceTone());
   };
 }
+
+/** Changes the interval bell or the fade-out of the running or paused session. */
+export function setSessionOptions(
+  options: Pick<SessionRequest, 'bellIntervalMin' | 'fadeOutSec'>,
+): AppThunk {
+  return (dispatch, getState) => {
+    const session = selectActiveSession(getState());
+    if (session) dispatch(setCurrentSession({ ...session, ...options }));
+  };
+}
