@@ -1,7 +1,10 @@
+import asyncio
 import json
+from types import SimpleNamespace
 
 import pytest
 
+from antinode.live import routes
 from antinode.live.schemas import CloseCode
 from antinode.live.subscription import MAX_PENDING_MESSAGES, Subscription
 from tests.support import receive_close_code, receive_event
@@ -90,6 +93,13 @@ async def test_signed_out_socket_is_closed_in_place_of_next_event(api, member, a
     await api.publish_post(author)
 
     assert await receive_close_code(socket) == 4401
+
+
+async def test_silent_client_times_out_with_4408(monkeypatch):
+    monkeypatch.setattr(routes, "AUTHENTICATION_TIMEOUT_SECONDS", 0)
+    silent_socket = SimpleNamespace(app=SimpleNamespace(state=None), receive=asyncio.Event().wait)
+
+    assert await routes.authenticate_socket(silent_socket, Subscription()) == 4408
 
 
 def test_outbox_of_slow_client_ends_at_its_limit():

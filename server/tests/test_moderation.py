@@ -54,11 +54,12 @@ async def test_reporting_own_post_returns_403(api, author, post_id):
 
 
 async def test_concurrent_requests_file_twenty_reports_per_day(api, factory, member, author):
-    post_ids = [factory.create_post(author) for _ in range(28)]
+    paths = [f"/posts/{factory.create_post(author)}/report" for _ in range(35)]
+    await send_all(api.post(path, member) for path in paths[:19])
 
-    responses = await send_all(api.post(f"/posts/{post_id}/report", member) for post_id in post_ids)
+    responses = await send_all(api.post(path, member) for path in paths[19:])
 
-    assert count_statuses(responses) == {200: 20, 429: 8}
+    assert count_statuses(responses) == {200: 1, 429: 15}
 
 
 async def test_hidden_post_awaits_review_after_reporters_leave(api, admin, post_id, reporters):

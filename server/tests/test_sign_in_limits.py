@@ -5,12 +5,14 @@ async def guess_wrong_codes(api, code, count):
     return await send_all(api.verify_code(get_wrong_code(code)) for _ in range(count))
 
 
-async def test_concurrent_verifications_accept_code_once(api):
-    code = await api.receive_code()
+async def test_concurrent_verifications_accept_code_once(api, factory):
+    # One round can miss the race, for example while the workers open their connections.
+    for user in factory.create_users(5):
+        code = await api.receive_code(user.email)
 
-    responses = await send_all(api.verify_code(code) for _ in range(20))
+        responses = await send_all(api.verify_code(code, user.email) for _ in range(20))
 
-    assert count_statuses(responses) == {200: 1, 400: 19}
+        assert count_statuses(responses) == {200: 1, 400: 19}
 
 
 async def test_code_is_accepted_on_fifth_attempt(api):
