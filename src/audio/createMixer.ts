@@ -16,6 +16,15 @@ export interface Mixer {
   measureTonePeak: () => number;
 }
 
+function getRemainingSec({ deadlineMs }: SessionProgram): number {
+  return Math.max(0, (deadlineMs - Date.now()) / 1000);
+}
+
+function isOnTime(cues: SessionCues, session: SessionProgram, time: number): boolean {
+  const scheduledRemainingSec = Math.max(0, cues.endTime - time);
+  return Math.abs(scheduledRemainingSec - getRemainingSec(session)) < MAX_CLOCK_ERROR_SEC;
+}
+
 /** Starts, changes and stops the voices of `pool` so that they match a program. */
 export function createMixer(pool: VoicePool, emitEvent: (event: PlayerEvent) => void): Mixer {
   let scheduled: { key: string; cues: SessionCues } | null = null;
@@ -23,13 +32,8 @@ export function createMixer(pool: VoicePool, emitEvent: (event: PlayerEvent) => 
   let releasedVoice: Voice | null = null;
 
   function applySession(session: SessionProgram | null, levels: CueLevels, time: number): void {
-    const remainingSec = Math.max(0, ((session?.deadlineMs ?? 0) - Date.now()) / 1000);
-    const isOnTime =
-      scheduled?.key === session?.key &&
-      Math.abs(Math.max(0, (scheduled?.cues.endTime ?? 0) - time) - remainingSec) <
-        MAX_CLOCK_ERROR_SEC;
-    if (isOnTime) {
-      scheduled?.cues.setLevels(levels, time);
+    if (session && scheduled?.key === session.key && isOnTime(scheduled.cues, session, time)) {
+      scheduled.cues.setLevels(levels, time);
       return;
     }
     scheduled?.cues.cancel(time);
@@ -37,7 +41,7 @@ export function createMixer(pool: VoicePool, emitEvent: (event: PlayerEvent) => 
       key: session.key,
       cues: scheduleSessionCues(pool, time, {
         ...session,
-        endTime: time + Math.max(RAMP_SEC, remainingSec),
+        endTime: time + Math.max(RAMP_SEC, getRemainingSec(session)),
         levels,
         onDeadline: () => emitEvent('deadlineReached'),
         onChimeEnded: () => emitEvent('chimeEnded'),

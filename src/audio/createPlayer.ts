@@ -59,8 +59,9 @@ export function createPlayer(output: AudioOutput): Player {
   }
 
   output.subscribeToInterruptions(() => {
-    isInterrupted = true;
+    // The listener pauses in several steps, none of which may take the output back.
     listener?.('interrupted');
+    isInterrupted = true;
   });
 
   return {

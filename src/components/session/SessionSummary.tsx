@@ -13,10 +13,13 @@ import { palette, radius, SCREEN_PADDING, spacing } from '@/src/theme';
 import { formatClock } from '../playback/formatClock';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
-import { Icon } from '../ui/Icon';
 import { Readout } from '../ui/Readout';
+import { StatusFigure } from '../ui/StatusFigure';
 
 import { TICK_COUNT, TickRing } from './TickRing';
+
+/** The ring diameter at which the figure has its natural size. */
+const FIGURE_SCALE_DIAMETER = 230;
 
 /** Fills the body of a screen once `session` has completed. */
 export function SessionSummary({ session }: { session: CurrentSession }): ReactElement {
@@ -35,7 +38,11 @@ export function SessionSummary({ session }: { session: CurrentSession }): ReactE
   return (
     <View style={styles.summary}>
       <TickRing litCount={TICK_COUNT} isDimmed={false}>
-        {(diameter) => <Icon name="check" size={diameter * 0.3} color="text" />}
+        {(diameter) => (
+          <View style={{ transform: [{ scale: diameter / FIGURE_SCALE_DIAMETER }] }}>
+            <StatusFigure icon="check" />
+          </View>
+        )}
       </TickRing>
       <View style={styles.content}>
         <View style={styles.group}>

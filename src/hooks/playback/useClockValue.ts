@@ -1,6 +1,8 @@
 import { useSyncExternalStore } from 'react';
 
-import { useIsScreenActive } from '../useIsScreenActive';
+import { selectIsForeground } from '@/src/store/lifecycleSlice';
+
+import { useAppSelector } from '../useStore';
 
 const POLL_INTERVAL_MS = 200;
 
@@ -13,8 +15,8 @@ function subscribeToNothing(): () => void {
   return () => {};
 }
 
-/** Derives a value from the wall clock. The caller renders when it changes on a visible screen. */
+/** Derives a value from the wall clock. The caller renders when it changes in the foreground. */
 export function useClockValue(computeValue: (nowMs: number) => number): number {
-  const subscribe = useIsScreenActive() ? subscribeToClock : subscribeToNothing;
+  const subscribe = useAppSelector(selectIsForeground) ? subscribeToClock : subscribeToNothing;
   return useSyncExternalStore(subscribe, () => computeValue(Date.now()));
 }

@@ -88,7 +88,7 @@ function selectSessionProgram(state: RootState): SessionProgram | null {
     deadlineMs: session.deadlineMs ?? 0,
     durationSec: session.durationSec,
     bellIntervalSec: session.bellIntervalMin * 60,
-    fadeOutSec: session.fadeOutSec,
+    fadeOutSec: Math.min(session.fadeOutSec, session.durationSec),
   };
 }
 

@@ -41,7 +41,13 @@ function setCurrentSession(session: CurrentSession | null): UnknownAction {
 function saveToHistory(session: CurrentSession): UnknownAction {
   const { id, kind, status, startedAt, localDate, toneId, binauralBand, durationSec } = session;
   return saveSession({
-    ...{ id, kind, status, startedAt, localDate, toneId, binauralBand },
+    id,
+    kind,
+    status,
+    startedAt,
+    localDate,
+    toneId,
+    binauralBand,
     plannedMin: Math.ceil(durationSec / 60),
     elapsedSec: Math.round(durationSec - session.remainingMs / 1000),
   });
@@ -80,7 +86,11 @@ export function startSession(request: SessionRequest): AppThunk {
   return (dispatch) => {
     const now = moment();
     const session: CurrentSession = {
-      ...{ kind, durationSec, sound, bellIntervalMin, fadeOutSec },
+      kind,
+      durationSec,
+      sound,
+      bellIntervalMin,
+      fadeOutSec,
       id: createRecordId(),
       status: 'running',
       startedAt: now.toISOString(),

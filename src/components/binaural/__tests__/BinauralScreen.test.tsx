@@ -5,7 +5,7 @@ import { startSession } from '@/src/store/sessions/sessionThunks';
 import { pressControl } from '@/testing/audio/pressControl';
 import { renderApp } from '@/testing/renderApp';
 
-const PROMPT = 'Connect headphones to hear the beat';
+const PROMPT = 'Connect headphones';
 
 async function renderWithHeadphones() {
   const app = await renderApp('/binaural');

@@ -135,6 +135,15 @@ it('is paused by a call', async () => {
   expect(getStatus(getState())).toBe('paused');
 });
 
+it('does not take the output back from a call', async () => {
+  const { services, dispatch } = await startAudioTest();
+  await dispatch(startTimer({ sound: TONE }));
+
+  services.audioOutput.emitInterruption();
+
+  expect(services.audioOutput.open).toHaveBeenCalledTimes(1);
+});
+
 describe('headphones', () => {
   it('are required to start a binaural session', async () => {
     const { getState, dispatch } = await startAudioTest();
