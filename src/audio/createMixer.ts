@@ -77,6 +77,7 @@ export function createMixer(pool: VoicePool, emitEvent: (event: PlayerEvent) => 
       voice: pool.addVoice(time, {
         layers: tone.layers,
         level,
+        isMetered: true,
         ending: getEnding(program, time),
         onFinished: tone.durationSec ? () => emitEvent('toneFinished') : undefined,
       }),

@@ -2,8 +2,7 @@ import { createGainRamp, RAMP_SEC } from './automation';
 import type { AudioEngine, EngineGain } from './engine';
 import { startLayerGraph } from './layerGraph';
 import type { Layer } from './layers';
-
-const ANALYSER_SIZE = 2048;
+import { createPeakMeter } from './peakMeter';
 
 export interface VoiceEnding {
   time: number;
@@ -19,6 +18,8 @@ export interface VoiceOptions {
   startTime?: number;
   /** Absent for a voice that sounds until it is stopped. */
   ending?: VoiceEnding;
+  /** Adds the analyser that `measurePeak` reads. It copies its whole window in every block. */
+  isMetered?: boolean;
   /** Called if the voice reaches `ending` without having been stopped. */
   onFinished?: () => void;
 }
@@ -30,7 +31,7 @@ export interface Voice {
   stop: (time: number, fadeSec?: number) => void;
   /** Disconnects at once, without a fade. */
   dispose: () => void;
-  /** Returns the peak amplitude of the latest output samples. */
+  /** Returns the peak amplitude of the latest output samples, or 0 without `isMetered`. */
   measurePeak: () => number;
 }
 
@@ -45,24 +46,24 @@ function createEndingGain(engine: AudioEngine, time: number, ending?: VoiceEndin
   return node;
 }
 
-/** Builds layers → level gain → ending gain → analyser → destination, and fades in at `time`. */
+/** Builds layers → level gain → ending gain → (analyser) → destination, and fades in at `time`. */
 export function startVoice(
   engine: AudioEngine,
   time: number,
-  { layers, level, startTime = time, ending, onFinished }: VoiceOptions,
+  { layers, level, startTime = time, ending, isMetered, onFinished }: VoiceOptions,
   onDisposed: () => void,
 ): Voice {
   const levelGain = engine.createGain({ gain: 0 });
   const endingGain = createEndingGain(engine, time, ending);
-  const analyser = engine.createAnalyser({ fftSize: ANALYSER_SIZE });
+  const meter = isMetered ? createPeakMeter(engine) : null;
+  const outputNode = meter?.node ?? endingGain;
   levelGain.connect(endingGain);
-  endingGain.connect(analyser);
-  analyser.connect(engine.destination);
+  if (meter) endingGain.connect(meter.node);
+  outputNode.connect(engine.destination);
 
   const rampLevel = createGainRamp(levelGain, 0);
   rampLevel(level, time);
   const graphs = layers.map((layer) => startLayerGraph(engine, layer, levelGain, startTime));
-  const samples = new Float32Array(ANALYSER_SIZE);
   let stopTime = Infinity;
   let isStopped = false;
   let isDisposed = false;
@@ -76,7 +77,9 @@ export function startVoice(
     if (isDisposed) return;
     isDisposed = true;
     engine.setEndedHandler(graphs[0].oscillator, null);
-    analyser.disconnect();
+    outputNode.disconnect();
+    // The phone never frees a source that has not played, nor the nodes that it still feeds.
+    graphs.forEach(({ oscillator }) => oscillator.disconnect());
     onDisposed();
   }
 
@@ -109,13 +112,6 @@ export function startVoice(
       scheduleStop(atTime + fadeSec);
     },
     dispose,
-    measurePeak() {
-      analyser.getFloatTimeDomainData(samples);
-      let peak = 0;
-      for (let index = 0; index < samples.length; index++) {
-        if (samples[index] > peak) peak = samples[index];
-      }
-      return peak;
-    },
+    measurePeak: () => meter?.measurePeak() ?? 0,
   };
 }

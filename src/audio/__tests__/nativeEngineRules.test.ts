@@ -82,8 +82,8 @@ it('never mixes setTargetAtTime with other events on one parameter', async () =>
 
 it('starts every oscillator behind a gain of 0', async () => {
   const { engine } = await playEverySound();
-  const isMutedAtStart = engine.nodes
-    .filter(({ kind }) => kind === 'oscillator')
+  const isMutedAtStart = engine
+    .getConnectedOscillators()
     .map((oscillator) => engine.getPath(oscillator).some(({ options }) => options.gain === 0));
 
   expect(new Set(isMutedAtStart)).toEqual(new Set([true]));

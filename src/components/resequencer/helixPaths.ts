@@ -27,16 +27,13 @@ export interface Strand {
 }
 
 /** Returns the distance of the main strands from the axis at `position`, from 0 to 1. */
-export function getHelixAmplitude(
-  { width, height, phase, level }: HelixFrame,
-  position: number,
-): number {
+function getHelixAmplitude({ width, height, phase, level }: HelixFrame, position: number): number {
   'worklet';
   const loudness = Math.sqrt(level);
   const pulse = Math.sin(2 * Math.PI * (phase * PULSES_PER_ROTATION - position / 2));
   const scale = RESTING_SCALE + loudness * (1 - RESTING_SCALE + PULSE_DEPTH * pulse);
   const taper = 0.62 + 0.38 * Math.sin(Math.PI * position);
-  return Math.min(height * 0.4, width * 0.32) * scale * taper;
+  return Math.min(height * 0.4, width * 0.38) * scale * taper;
 }
 
 /** Returns the dots of `strand` on one side of the axis. Nearer dots are larger. */
