@@ -5,7 +5,12 @@ import { WAVEFORMS } from '@/src/data/waveforms';
 
 import { createCollectionSlice } from '../persistence/createCollectionSlice';
 
-const customToneSchema = z.object({
+export const MAX_TONE_NAME_LENGTH = 40;
+
+/** Validates a typed name. Stored names are not bound by it, so that the limit can change. */
+export const toneNameSchema = z.string().trim().min(1).max(MAX_TONE_NAME_LENGTH);
+
+export const customToneSchema = z.object({
   id: z.string(),
   name: z.string(),
   hz: z.number().min(MIN_FREQUENCY_HZ).max(MAX_FREQUENCY_HZ),

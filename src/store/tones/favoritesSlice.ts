@@ -1,3 +1,4 @@
+import { createSelector } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
 import { createCollectionSlice } from '../persistence/createCollectionSlice';
@@ -23,3 +24,15 @@ export const {
   removeRecord: removeFavorite,
   selectAll: selectFavorites,
 } = favoritesSlice;
+
+const selectFavoritesByToneId = createSelector(
+  [selectFavorites],
+  (favorites) => new Map(favorites.map((favorite) => [favorite.toneId, favorite])),
+);
+
+export function selectFavoriteByToneId(
+  state: Parameters<typeof selectFavorites>[0],
+  toneId: string,
+): Favorite | undefined {
+  return selectFavoritesByToneId(state).get(toneId);
+}

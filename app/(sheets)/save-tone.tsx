@@ -1,0 +1,1 @@
+export { SaveToneSheet as default } from '@/src/components/tones/SaveToneSheet';
