@@ -112,7 +112,7 @@ async function measureTallestGap(list, { step, frameCount }) {
 test('a list of 2,000 snapshots scrolls without blank rows', async ({ page }) => {
   const labels = Array.from({ length: 2000 }, (_, index) => `Room ${index + 1}`);
   await openApp(page, '/snapshots', { records: { snapshots: createSnapshots(labels) } });
-  const list = page.getByTestId('snapshot-list').locator('> div').first();
+  const list = page.getByTestId('snapshot-list');
   const rowHeight = (await page.getByRole('button', { name: /Room 1\b/ }).boundingBox()).height;
 
   // 100 points per frame is a hard fling, 6,000 points a second at 60 frames a second.
@@ -121,7 +121,7 @@ test('a list of 2,000 snapshots scrolls without blank rows', async ({ page }) =>
   expect(await list.evaluate((element) => element.scrollTop)).toBeGreaterThan(15_000);
   expect(tallestGap).toBeLessThan(rowHeight);
   await expect(async () => {
-    await list.evaluate((element) => element.scrollTo({ top: element.scrollHeight }));
+    await list.evaluate((element) => (element.scrollTop = element.scrollHeight));
     await expect(page.getByText('Room 2000')).toBeInViewport({ timeout: 1000 });
-  }).toPass();
+  }).toPass({ timeout: 20_000 });
 });

@@ -85,6 +85,7 @@ defineScreenshots('spectrum', async ({ page, t, capture }) => {
   await capture('spectrum');
   await page.getByRole('button', { name: t('spectrum.takeSnapshot'), exact: true }).click();
   await capture('spectrum-saved');
+  await page.getByText(t('spectrum.snapshotSaved')).waitFor({ state: 'hidden' });
   await setControl(page, 'microphone', 'denied');
   await page.getByText(t('microphone.denied.title')).waitFor();
   await capture('spectrum-denied');

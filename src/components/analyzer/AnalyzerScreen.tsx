@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { useAnalyzer } from '@/src/hooks/analysis/useAnalyzer';
 
 import { ListeningScreen } from '../microphone/ListeningScreen';
-import { PlotBadge } from '../plot/PlotBadge';
 import { PlotCaption } from '../plot/PlotCaption';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
@@ -39,19 +37,12 @@ export function AnalyzerScreen(): ReactElement {
       }
     >
       <FrequencyDisplay readouts={readouts} isListening={isListening} isHeld={isHeld} />
-      <View style={styles.plot}>
-        <PlotArea label={t('analyzer.trace')} minHeight={120}>
-          {(size) => <TracePlot trace={trace} readouts={readouts} {...size} />}
-        </PlotArea>
-        {isHeld && <PlotBadge top={0} icon="pause" label={t('analyzer.held')} />}
-      </View>
+      <PlotArea label={t('analyzer.trace')} minHeight={120}>
+        {(size) => <TracePlot trace={trace} readouts={readouts} {...size} />}
+      </PlotArea>
       <SectionBand title={t('analyzer.loudest')} />
       <LoudestPeaks readouts={readouts} />
       <PlotCaption text={t('measure.levelNotice')} />
     </ListeningScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  plot: { flexGrow: 1 },
-});

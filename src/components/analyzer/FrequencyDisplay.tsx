@@ -59,6 +59,9 @@ export function FrequencyDisplay({
         </AppText>
       </View>
       <AppText color="secondary" isCentered style={styles.description}>
+        {isHeld && (
+          <AppText variant="bodyStrong" color="accent">{`${t('analyzer.held')}  `}</AppText>
+        )}
         {describeReading('text')}
       </AppText>
     </View>

@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { MAX_FREQUENCY_HZ, MIN_FREQUENCY_HZ } from '@/src/data/limits';
 import type { AnalyzerReadout } from '@/src/hooks/analysis/useAnalyzer';
@@ -9,6 +10,9 @@ import type { ReadoutChannel } from '@/src/hooks/useReadoutChannel';
 
 import { Button } from '../ui/Button';
 
+/** On a narrower screen, the icon would push this button under Resume. */
+const MIN_WIDTH_FOR_ICON = 360;
+
 export function SaveAsToneButton({
   readouts,
 }: {
@@ -16,6 +20,7 @@ export function SaveAsToneButton({
 }): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
+  const { width } = useWindowDimensions();
   const hasReading = useReadout(readouts, ({ frequencyHz }) => frequencyHz !== null);
 
   function handlePress(): void {
@@ -27,7 +32,7 @@ export function SaveAsToneButton({
 
   return (
     <Button
-      icon="star-outline"
+      icon={width < MIN_WIDTH_FOR_ICON ? undefined : 'star-outline'}
       label={t('analyzer.saveAsTone')}
       isDisabled={!hasReading}
       onPress={handlePress}

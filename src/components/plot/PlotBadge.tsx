@@ -10,14 +10,12 @@ import type { IconName } from '../ui/Icon';
 interface PlotBadgeProps {
   icon: IconName;
   label: string;
-  /** Distance from the top of the plot. */
-  top: number;
 }
 
 /** Says over a plot why it is not moving. */
-export function PlotBadge({ icon, label, top }: PlotBadgeProps): ReactElement {
+export function PlotBadge({ icon, label }: PlotBadgeProps): ReactElement {
   return (
-    <View style={[styles.overlay, { top }]}>
+    <View style={styles.overlay}>
       <View style={styles.badge}>
         <Icon name={icon} size={16} color="accent" />
         <AppText variant="captionStrong" style={styles.label}>
@@ -31,6 +29,7 @@ export function PlotBadge({ icon, label, top }: PlotBadgeProps): ReactElement {
 const styles = StyleSheet.create({
   overlay: {
     position: 'absolute',
+    top: 48,
     left: spacing.lg,
     right: spacing.lg,
     alignItems: 'center',

@@ -6,8 +6,6 @@ import type { ReadoutChannel } from '@/src/hooks/useReadoutChannel';
 
 import { PlotBadge } from './PlotBadge';
 
-const TOP = 48;
-
 interface SignalBadgeProps<Value> {
   isListening: boolean;
   readouts: ReadoutChannel<Value>;
@@ -24,7 +22,6 @@ export function SignalBadge<Value>({
   if (useReadout(readouts, selectHasSignal)) return null;
   return (
     <PlotBadge
-      top={TOP}
       icon="microphone-outline"
       label={t(isListening ? 'measure.noSignal' : 'measure.waiting')}
     />

@@ -47,7 +47,7 @@ export function WaterfallScreen(): ReactElement {
         {(size) => <WaterfallPlot image={image} cursor={cursor} onTouch={moveCursor} {...size} />}
       </PlotArea>
       {isPaused ? (
-        <PlotBadge top={48} icon="pause" label={t('waterfall.paused')} />
+        <PlotBadge icon="pause" label={t('waterfall.paused')} />
       ) : (
         <SignalBadge
           isListening={isListening}
