@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/src/components/layout/NotFoundScreen';
+export { SettingsScreen as default } from '@/src/components/settings/SettingsScreen';

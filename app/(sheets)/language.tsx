@@ -1,0 +1,1 @@
+export { LanguageSheet as default } from '@/src/components/settings/LanguageSheet';

@@ -1,0 +1,7 @@
+import { dependencies } from '@/package.json';
+
+import licenses from '../licenses.json';
+
+it('lists every runtime dependency (update with npm run generate:licenses)', () => {
+  expect(licenses.map(({ name }) => name)).toEqual(Object.keys(dependencies));
+});
