@@ -17,7 +17,7 @@ import type { IconName } from '../ui/Icon';
 
 import type { GaugeGeometry } from './gaugeGeometry';
 
-export type IdleStatus = 'starting' | 'playNote' | 'playString' | 'referenceTone';
+export type IdleStatus = 'playNote' | 'playString' | 'referenceTone';
 
 const STATUS_APPEARANCES: Record<
   TuningDirection | IdleStatus,
@@ -26,7 +26,6 @@ const STATUS_APPEARANCES: Record<
   inTune: { icon: 'check-bold', color: 'inTune' },
   tuneUp: { icon: 'arrow-up-bold', color: 'accent' },
   tuneDown: { icon: 'arrow-down-bold', color: 'accent' },
-  starting: { icon: 'microphone-outline', color: 'secondary' },
   playNote: { icon: 'microphone-outline', color: 'secondary' },
   playString: { icon: 'microphone-outline', color: 'secondary' },
   referenceTone: { icon: 'volume-high', color: 'secondary' },

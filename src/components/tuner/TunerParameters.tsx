@@ -23,7 +23,7 @@ export function TunerParameters({ setup, progress }: TunerParametersProps): Reac
   const { getNoteName } = useNoteNames();
   const [noteNaming] = useSetting('noteNaming');
   const { mode, tuningId, stringNoteNumbers, accidental } = setup;
-  const { lockedNoteNumber, lockString } = progress;
+  const { lockedNoteNumber, selectedNoteNumber, lockString } = progress;
 
   return (
     <ParameterRow>
@@ -60,7 +60,11 @@ export function TunerParameters({ setup, progress }: TunerParametersProps): Reac
               ? t('tuner.auto')
               : getNoteName(lockedNoteNumber, accidental).text
           }
-          onPress={() => lockString(lockedNoteNumber === null ? stringNoteNumbers[0] : null)}
+          onPress={() =>
+            lockString(
+              lockedNoteNumber === null ? (selectedNoteNumber ?? stringNoteNumbers[0]) : null,
+            )
+          }
         />
       )}
     </ParameterRow>

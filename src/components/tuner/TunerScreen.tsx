@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { TUNER_MODES } from '@/src/data/tunings';
+import { A4_NOTE_NUMBER } from '@/src/dsp/notes';
 import type { TunerReading } from '@/src/dsp/tuner/tunerReading';
+import { useReferenceTone } from '@/src/hooks/playback/useReferenceTone';
 import { useStringProgress } from '@/src/hooks/tuner/useStringProgress';
 import { useTuner } from '@/src/hooks/tuner/useTuner';
 import { useTunerSetup } from '@/src/hooks/tuner/useTunerSetup';
@@ -18,6 +20,7 @@ import { SegmentedPicker } from '../ui/SegmentedPicker';
 
 import { CentsGauge } from './CentsGauge';
 import { CentsHistory } from './CentsHistory';
+import { ReferenceToneButton } from './ReferenceToneButton';
 import { StringButton } from './StringButton';
 import { TunerParameters } from './TunerParameters';
 import { TunerReadoutStrip } from './TunerReadoutStrip';
@@ -29,22 +32,30 @@ export function TunerScreen(): ReactElement {
   const [mode, setMode] = useSetting('tunerMode');
   const setup = useTunerSetup();
   const progress = useStringProgress(setup);
+  const { isSounding: isReferenceSounding } = useReferenceTone();
+  const selectedNoteNumber =
+    progress.selectedNoteNumber ?? setup.stringNoteNumbers[0] ?? A4_NOTE_NUMBER;
+  const playPrompt = mode === 'chromatic' ? 'playNote' : 'playString';
 
   function handleSettle({ targetNoteNumber, direction }: TunerReading): void {
     const { spokenText } = getNoteName(targetNoteNumber, setup.accidental);
     AccessibilityInfo.announceForAccessibility(`${spokenText}, ${t(`tuner.status.${direction}`)}`);
     if (direction === 'inTune') haptics.playPattern('light');
-    progress.setStringTuned(targetNoteNumber, direction === 'inTune');
+    progress.recordPlayedNote(targetNoteNumber, direction === 'inTune');
   }
 
   const tuner = useTuner({
     targets: { ...setup, lockedNoteNumber: progress.lockedNoteNumber },
-    isMuted: false,
+    isMuted: isReferenceSounding,
     onSettle: handleSettle,
   });
 
   return (
-    <ListeningScreen title={t('tools.tuner')} microphone={tuner.microphone}>
+    <ListeningScreen
+      title={t('tools.tuner')}
+      microphone={tuner.microphone}
+      headerRight={<ReferenceToneButton noteNumber={selectedNoteNumber} setup={setup} />}
+    >
       <View style={styles.modes}>
         <SegmentedPicker
           label={t('tuner.instrument')}
@@ -56,7 +67,7 @@ export function TunerScreen(): ReactElement {
       <CentsGauge
         tuner={tuner}
         accidental={setup.accidental}
-        idleStatus={mode === 'chromatic' ? 'playNote' : 'playString'}
+        idleStatus={isReferenceSounding ? 'referenceTone' : playPrompt}
       />
       <TunerReadoutStrip readouts={tuner.readouts} />
       <CentsHistory centsHistory={tuner.plotValues.centsHistory} />

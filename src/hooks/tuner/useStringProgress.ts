@@ -5,16 +5,18 @@ import type { TunerSetup } from './useTunerSetup';
 interface ProgressState {
   setupKey: string;
   lockedNoteNumber: number | null;
+  /** The note that was last tapped or played. */
+  selectedNoteNumber: number | null;
   tunedNoteNumbers: readonly number[];
 }
 
 export interface StringProgress extends Omit<ProgressState, 'setupKey'> {
   lockString: (noteNumber: number | null) => void;
-  setStringTuned: (noteNumber: number, isTuned: boolean) => void;
+  recordPlayedNote: (noteNumber: number, isTuned: boolean) => void;
 }
 
 function createProgressState(setupKey: string): ProgressState {
-  return { setupKey, lockedNoteNumber: null, tunedNoteNumbers: [] };
+  return { setupKey, lockedNoteNumber: null, selectedNoteNumber: null, tunedNoteNumbers: [] };
 }
 
 /** Holds the locked string and the ticks. Both reset when the strings' target pitches change. */
@@ -23,15 +25,21 @@ export function useStringProgress({ a4Hz, stringNoteNumbers }: TunerSetup): Stri
   const [state, setState] = useState(() => createProgressState(setupKey));
   if (state.setupKey !== setupKey) setState(createProgressState(setupKey));
 
-  return {
-    lockedNoteNumber: state.lockedNoteNumber,
-    tunedNoteNumbers: state.tunedNoteNumbers,
-    lockString: (lockedNoteNumber) => setState((current) => ({ ...current, lockedNoteNumber })),
-    setStringTuned: (noteNumber, isTuned) =>
-      setState((current) => {
-        if (current.tunedNoteNumbers.includes(noteNumber) === isTuned) return current;
-        const others = current.tunedNoteNumbers.filter((tuned) => tuned !== noteNumber);
-        return { ...current, tunedNoteNumbers: isTuned ? [...others, noteNumber] : others };
-      }),
-  };
+  function lockString(noteNumber: number | null): void {
+    setState((current) => ({
+      ...current,
+      lockedNoteNumber: noteNumber,
+      selectedNoteNumber: noteNumber ?? current.selectedNoteNumber,
+    }));
+  }
+
+  function recordPlayedNote(noteNumber: number, isTuned: boolean): void {
+    setState((current) => {
+      const others = current.tunedNoteNumbers.filter((tuned) => tuned !== noteNumber);
+      const tunedNoteNumbers = isTuned ? [...others, noteNumber] : others;
+      return { ...current, selectedNoteNumber: noteNumber, tunedNoteNumbers };
+    });
+  }
+
+  return { ...state, lockString, recordPlayedNote };
 }

@@ -110,3 +110,20 @@ it('plays one light haptic on reaching the in-tune zone', async () => {
   await playTone(110, { durationSeconds: 2 });
   expect(services.haptics.playPattern.mock.calls).toEqual([['light']]);
 });
+
+describe('the reference tone', () => {
+  it('sounds the selected string', async () => {
+    const { services } = await renderTuner({ tunerMode: 'guitar' });
+    fireEvent.press(screen.getByRole('radio', { name: 'A 2' }));
+    fireEvent.press(screen.getByRole('button', { name: 'Play reference tone A 2' }));
+    await advanceTime();
+    expect(Math.min(...services.audioEngine.getSoundingFrequencies())).toBeCloseTo(110);
+  });
+
+  it('makes the tuner ignore the microphone', async () => {
+    const { playTone } = await renderTuner();
+    fireEvent.press(screen.getByRole('button', { name: 'Play reference tone A 4' }));
+    await playTone(440);
+    expect(getDisplayedNote()).toBe('Playing the reference');
+  });
+});
