@@ -1,10 +1,9 @@
 import { execFileSync } from 'node:child_process';
 import { createServer } from 'node:http';
 import path from 'node:path';
-
 import serveStatic from 'sirv';
 
-import { copyCanvasKit, PREVIEW_ENVIRONMENT, PREVIEW_ROOT } from './previewEnvironment';
+import { copyCanvasKit, PREVIEW_ENVIRONMENT, PREVIEW_ROOT } from './environment';
 
 /** Exports the preview as a production bundle and serves it on `port`, for Playwright. */
 function servePreviewBuild(port: number): void {

@@ -1,14 +1,8 @@
+import { concurrently } from 'concurrently';
 import { existsSync } from 'node:fs';
 import { networkInterfaces } from 'node:os';
 
-import { concurrently } from 'concurrently';
-
-import {
-  copyCanvasKit,
-  PREVIEW_ENVIRONMENT,
-  REPOSITORY_ROOT,
-  SERVER_PYTHON,
-} from './previewEnvironment';
+import { copyCanvasKit, PREVIEW_ENVIRONMENT, REPOSITORY_ROOT, SERVER_PYTHON } from './environment';
 
 const API_PORT = 8000;
 const PHONE_BUNDLE_PORT = 8081;
