@@ -1,4 +1,5 @@
 import { convertDbToAmplitude } from '../../src/dsp/level';
+
 import { generateSilence, scaleToLevel, type SignalOptions } from './mixing';
 import { createRandom } from './noise';
 

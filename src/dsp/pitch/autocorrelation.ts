@@ -1,58 +1,79 @@
 import type { Partials } from './partials';
 
-/** Largest distance of a partial from a harmonic, in units of the fundamental. */
+/** A partial further than this from a harmonic, in fundamentals, does not belong to the note. */
 export const MAX_HARMONIC_DEVIATION = 0.2;
-const INITIAL_SPACING_WEIGHT = 0.1;
-const SPACING_MEMORY = 0.5;
-const GAP_DISCOUNT = 0.93;
-const GAP_WEIGHT_RATIO = 0.1;
-const OCTAVE_EXPONENT = 0.05;
 
+/** A partial counts half when it misses its harmonic by this fraction plus `TOLERANCE_HZ`. */
+const RELATIVE_TOLERANCE = 0.03;
+const TOLERANCE_HZ = 2;
+/** Correlation of a partial below the fundamental, which that fundamental cannot explain. */
+const SUBHARMONIC_CORRELATION = -0.3;
+/** Higher values make the harmonic spacing follow a stiff string's partials more slowly. */
+const SPACING_INERTIA = 2;
+/** Every multiple of a period correlates as well as the period, so each octave up gains 5%. */
+const OCTAVE_EXPONENT = 0.07;
+const SCORE_REFERENCE_HZ = 200;
+
+/** A possible fundamental frequency and the evidence for it. */
 export interface Candidate {
   frequencyHz: number;
+  /** Normalized autocorrelation at the period: 1 if every partial is a harmonic. */
   correlation: number;
+  /** `correlation` with a preference for higher frequencies; comparable between candidates. */
   score: number;
-  /** Sum of the signal-to-noise power ratios of the harmonics. */
-  signalToNoise: number;
+  /** Sum of the prominence of the harmonics. */
+  prominence: number;
 }
 
 export function createCandidate(): Candidate {
-  return { frequencyHz: 0, correlation: 0, score: 0, signalToNoise: 0 };
+  return { frequencyHz: 0, correlation: 0, score: 0, prominence: 0 };
 }
 
-export function evaluateCandidate(partials: Partials, frequencyHz: number, out: Candidate): void {
+/**
+ * Fills `candidate` with the autocorrelation of `partials` at the lag `1 / fundamentalHz`.
+ *
+ * By the Wiener-Khinchin theorem that is the sum of `weight * cos(2 * PI * frequency * lag)`, so a
+ * few lags cost far less than an inverse FFT. The lag shortens along the sum to follow the widening
+ * spacing of a stiff string's partials.
+ */
+export function correlatePartials(
+  partials: Partials,
+  fundamentalHz: number,
+  candidate: Candidate,
+): void {
   const { abs, cos, round, PI } = Math;
-  const { count, weight: weights, frequencyHz: frequencies } = partials;
-  let spacingHz = frequencyHz;
-  let spacingWeight = INITIAL_SPACING_WEIGHT;
-  let previousHarmonic = 0;
-  let previousWeight = 1;
+  const { count, frequencyHz, weight } = partials;
+  let spacingHz = fundamentalHz;
   let correlation = 0;
-  let score = 0;
-  let signalToNoise = 0;
-  let hzSum = 0;
-  let hzWeight = 0;
+  let prominence = 0;
+  let weightedHzSum = 0;
+  let hzWeightSum = 0;
   for (let index = 0; index < count; index++) {
-    const weight = weights[index];
-    const ratio = frequencies[index] / spacingHz;
+    const partialHz = frequencyHz[index];
+    const ratio = partialHz / spacingHz;
+    if (ratio < 1 - MAX_HARMONIC_DEVIATION) {
+      correlation += SUBHARMONIC_CORRELATION * weight[index];
+      continue;
+    }
     const harmonic = round(ratio);
-    const term = harmonic === 0 ? -weight * LOW_PENALTY : weight * cos(2 * PI * ratio);
+    const deviation = ratio - harmonic;
+    let term = weight[index] * cos(2 * PI * deviation);
+    if (term > 0) {
+      const error = (deviation * spacingHz) / (RELATIVE_TOLERANCE * partialHz + TOLERANCE_HZ);
+      term /= 1 + error * error;
+    }
     correlation += term;
-    const discount = GAP_DISCOUNT ** Math.max(0, harmonic - previousHarmonic - 1);
-    score += term > 0 ? term * discount : term;
-    if (harmonic === 0 || abs(ratio - harmonic) > MAX_HARMONIC_DEVIATION) continue;
-    const credit = term * discount;
-    const harmonicHz = frequencies[index] / harmonic;
-    spacingWeight = SPACING_MEMORY * spacingWeight + credit;
-    spacingHz += ((harmonicHz - spacingHz) * credit) / spacingWeight;
-    signalToNoise += partials.power[index] / partials.noisePower[index];
-    hzSum += credit * credit * harmonicHz;
-    hzWeight += credit * credit;
-    previousHarmonic = harmonic;
+    if (abs(deviation) > MAX_HARMONIC_DEVIATION) continue;
+    // Harmonic n measures the spacing n times as precisely as the first does.
+    const impliedHz = partialHz / harmonic;
+    const precision = term * harmonic * harmonic;
+    spacingHz += ((impliedHz - spacingHz) * precision) / (precision + SPACING_INERTIA);
+    prominence += partials.prominence[index];
+    weightedHzSum += term * term * impliedHz;
+    hzWeightSum += term * term;
   }
-  out.frequencyHz = hzWeight > 0 ? hzSum / hzWeight : frequencyHz;
-  out.correlation = correlation;
-  out.score = score * (frequencyHz / 200) ** OCTAVE_EXPONENT;
-  out.signalToNoise = signalToNoise;
+  candidate.frequencyHz = hzWeightSum > 0 ? weightedHzSum / hzWeightSum : fundamentalHz;
+  candidate.correlation = correlation;
+  candidate.score = correlation * (fundamentalHz / SCORE_REFERENCE_HZ) ** OCTAVE_EXPONENT;
+  candidate.prominence = prominence;
 }
-const LOW_PENALTY = 0.5;
