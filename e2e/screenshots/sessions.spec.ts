@@ -109,11 +109,23 @@ defineScreenshots('resequencer', async ({ page, t, capture }) => {
 
   await getCell(page, t('resequencer.personal.label')).click();
   await page.getByRole('textbox').fill('5');
-  await page.getByRole('button', { name: t('common.save') }).click();
+  await page.getByRole('button', { name: t('common.done') }).click();
   await capture('resequencer-personal-error');
 
   await page.getByRole('textbox').fill('136,1');
-  await page.getByRole('button', { name: t('common.save') }).click();
+  await page.getByRole('button', { name: t('common.done') }).click();
   await page.getByRole('button', { name: t('common.play') }).click();
   await capture('resequencer-playing');
+});
+
+defineScreenshots('now playing', async ({ page, t, capture }) => {
+  await openApp(page, '/tones');
+  await page.getByText(t('tones.presets.solfeggio-528.name')).click();
+  await capture('now-playing-tone');
+
+  await setControl(page, 'call', 'ringing');
+  await capture('now-playing-paused');
+
+  await page.getByRole('button', { name: t('common.resume') }).click();
+  await capture('now-playing-output-failed');
 });

@@ -13,7 +13,7 @@ import { selectIsHeadphoneConnected } from '@/src/store/playback/playbackSlice';
 import { setSessionSound } from '@/src/store/sessions/sessionThunks';
 import { palette, SCREEN_PADDING, spacing } from '@/src/theme';
 
-import { VolumeSlider } from '../playback/VolumeSlider';
+import { VolumeCell } from '../playback/VolumeCell';
 import { SessionFrame } from '../session/SessionFrame';
 import { ToolButtons } from '../session/ToolButtons';
 import { ToolLengthCell } from '../session/ToolLengthCell';
@@ -82,10 +82,8 @@ export function BinauralScreen(): ReactElement {
           onPress={() => router.push('/binaural-carrier')}
         />
         <ToolLengthCell kind="binaural" />
+        <VolumeCell />
       </ParameterRow>
-      <View style={styles.volume}>
-        <VolumeSlider />
-      </View>
     </SessionFrame>
   );
 }
@@ -101,5 +99,4 @@ const styles = StyleSheet.create({
     backgroundColor: palette.plot,
   },
   statusText: { flexShrink: 1 },
-  volume: { paddingHorizontal: SCREEN_PADDING, paddingTop: spacing.md },
 });

@@ -10,6 +10,8 @@ import { Icon } from '../ui/Icon';
 import type { IconName } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 
+const TAB_ROUTES: Href[] = ['/tones', '/community'];
+
 interface NowPlayingRowProps {
   icon: IconName;
   title: string;
@@ -31,9 +33,16 @@ export function NowPlayingRow({
   children,
 }: NowPlayingRowProps): ReactElement {
   const router = useRouter();
+
+  function handlePress(): void {
+    // Navigating to a tab from a pushed screen would push a second copy of the tabs.
+    if (TAB_ROUTES.includes(href) && router.canDismiss()) router.dismissAll();
+    router.navigate(href);
+  }
+
   return (
     <View testID="now-playing" style={styles.row}>
-      <Touchable role="link" onPress={() => router.navigate(href)} style={styles.link}>
+      <Touchable role="link" onPress={handlePress} style={styles.link}>
         <Icon name={icon} color="accent" />
         <View style={styles.text}>
           <AppText variant="bodyStrong" numberOfLines={1}>

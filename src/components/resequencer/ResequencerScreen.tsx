@@ -6,13 +6,13 @@ import { StyleSheet, View } from 'react-native';
 import { HYDROGEN_HZ, OXYGEN_HZ } from '@/src/data/tones';
 import { useLevelSetting } from '@/src/hooks/playback/useLevelSetting';
 import type { LevelName } from '@/src/hooks/playback/useLevelSetting';
-import { useSoundSetting } from '@/src/hooks/playback/useSoundSetting';
 import { useToolSession } from '@/src/hooks/sessions/useToolSession';
 import { useFormatters } from '@/src/hooks/useFormatters';
 import { useSetting } from '@/src/hooks/useSetting';
 import { palette, SCREEN_PADDING, spacing } from '@/src/theme';
 import type { PaletteColor } from '@/src/theme';
 
+import { VolumeCell } from '../playback/VolumeCell';
 import { SessionFrame } from '../session/SessionFrame';
 import { ToolButtons } from '../session/ToolButtons';
 import { ToolLengthCell } from '../session/ToolLengthCell';
@@ -47,10 +47,9 @@ function LayerSlider({ levelName, label, frequencyHz, color }: LayerSliderProps)
 export function ResequencerScreen(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
-  const { formatCompactNumber, formatPercent } = useFormatters();
+  const { formatCompactNumber } = useFormatters();
   const session = useToolSession('resequencer');
   const [personalHz] = useSetting('personalHz');
-  const { value: volume } = useSoundSetting('volume');
 
   return (
     <SessionFrame
@@ -100,11 +99,7 @@ export function ResequencerScreen(): ReactElement {
           onPress={() => router.push('/personal-frequency')}
         />
         <ToolLengthCell kind="resequencer" />
-        <ParameterCell
-          label={t('playback.volume')}
-          value={formatPercent(volume)}
-          onPress={() => router.push('/volume')}
-        />
+        <VolumeCell />
       </ParameterRow>
     </SessionFrame>
   );

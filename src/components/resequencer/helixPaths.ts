@@ -7,6 +7,8 @@ const PULSES_PER_ROTATION = 3;
 /** The share of the full amplitude that the helix has in silence. */
 const RESTING_SCALE = 0.62;
 const PULSE_DEPTH = 0.12;
+/** In a lower plot the dots shrink, so that they do not merge. */
+const FULL_DOT_SIZE_HEIGHT = 320;
 
 export interface HelixFrame {
   width: number;
@@ -39,6 +41,7 @@ function getHelixAmplitude({ width, height, phase, level }: HelixFrame, position
 /** Returns the dots of `strand` on one side of the axis. Nearer dots are larger. */
 export function createStrandPath(frame: HelixFrame, strand: Strand, side: 'near' | 'far'): SkPath {
   'worklet';
+  const dotScale = Math.min(1, Math.sqrt(frame.height / FULL_DOT_SIZE_HEIGHT));
   const builder = Skia.PathBuilder.Make();
   for (let index = 0; index <= DOT_COUNT; index++) {
     const position = index / DOT_COUNT;
@@ -47,7 +50,7 @@ export function createStrandPath(frame: HelixFrame, strand: Strand, side: 'near'
     const depth = Math.cos(angle);
     if (depth >= 0 !== (side === 'near')) continue;
     const amplitude = strand.amplitudeRatio * getHelixAmplitude(frame, position);
-    const radius = strand.dotRadius * (0.62 + 0.38 * depth);
+    const radius = strand.dotRadius * dotScale * (0.62 + 0.38 * depth);
     builder.addCircle(
       position * frame.width,
       frame.height / 2 - amplitude * Math.sin(angle),

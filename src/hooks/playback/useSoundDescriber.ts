@@ -20,14 +20,15 @@ export interface SoundDescription {
 /** Returns a function that describes a sound. It returns null for silence or a deleted tone. */
 export function useSoundDescriber(): (sound: Sound | null) => SoundDescription | null {
   const { t } = useTranslation();
-  const { formatFrequency } = useFormatters();
+  const { formatCompactNumber, formatFrequency } = useFormatters();
   const customTones = useAppSelector(selectCustomTones);
   // The saved value, because the draft would render every caller at touch rate.
   const generatorHz = useAppSelector((state) => soundSettingsSlice.selectValue(state).generatorHz);
 
   function describe(name: string, frequenciesHz: number[], shortName?: string): SoundDescription {
     const frequencyText = frequenciesHz.map(formatFrequency).join(' + ');
-    const defaultShortName = frequenciesHz.length === 1 ? frequencyText : name;
+    const defaultShortName =
+      frequenciesHz.length === 1 ? frequencyText : frequenciesHz.map(formatCompactNumber).join('+');
     return { name, frequencyText, shortName: shortName ?? defaultShortName };
   }
 

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { playSound } from '@/src/store/playback/playbackThunks';
 import { startSession } from '@/src/store/sessions/sessionThunks';
@@ -45,6 +46,16 @@ it('resumes a sound that a call has paused', async () => {
   await pressControl('button', 'Resume');
 
   expect(services.audioEngine.getSoundingFrequencies()).toEqual([136.1]);
+});
+
+it('returns to the tabs for a tone without pushing a second copy of them', async () => {
+  const { store } = await renderApp('/');
+  act(() => router.push('/resequencer'));
+  act(() => store.dispatch(playSound({ kind: 'tone', toneId: 'mood-432' })));
+
+  await pressControl('link', /432/);
+
+  expect(router.canDismiss()).toBe(false);
 });
 
 it('leads back to a silent timer', async () => {

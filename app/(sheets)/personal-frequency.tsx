@@ -1,0 +1,1 @@
+export { PersonalFrequencySheet as default } from '@/src/components/resequencer/PersonalFrequencySheet';
