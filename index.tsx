@@ -5,11 +5,13 @@ import type { ReactElement } from 'react';
 
 import { AppRoot } from './src/AppRoot';
 import { createNativeServices } from './src/services/native/createNativeServices';
+import { createAppStore } from './src/store/createAppStore';
 
 const services = createNativeServices();
+const store = createAppStore(services);
 
 function App(): ReactElement {
-  return <AppRoot services={services} />;
+  return <AppRoot services={services} store={store} />;
 }
 
 registerRootComponent(App);

@@ -1,15 +1,19 @@
 import { ExpoRoot } from 'expo-router';
-import { useState } from 'react';
 import type { ReactElement } from 'react';
 
 import { AppProviders } from './AppProviders';
 import type { Services } from './services';
-import { createAppStore } from './store/createAppStore';
+import type { AppStore } from './store/types';
 
 const routes = require.context('../app');
 
-export function AppRoot({ services }: { services: Services }): ReactElement {
-  const [store] = useState(() => createAppStore(services));
+interface AppRootProps {
+  services: Services;
+  /** Created once per process: it must outlive a remount, as the audio that it controls does. */
+  store: AppStore;
+}
+
+export function AppRoot({ services, store }: AppRootProps): ReactElement {
   return (
     <AppProviders services={services} store={store}>
       <ExpoRoot context={routes} />

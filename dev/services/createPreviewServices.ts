@@ -1,6 +1,5 @@
-import { getLocales } from 'expo-localization';
-
 import type { Services } from '@/src/services';
+import { getLocales } from 'expo-localization';
 
 import { createPreviewAudioServices } from './createPreviewAudioServices';
 import { createPreviewCommunityServices } from './createPreviewCommunityServices';

@@ -1,6 +1,5 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-
 import type { KeyValueStorage } from '@/src/services/keyValueStorage';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { getPreviewControl } from '../previewControls';
 

@@ -1,6 +1,5 @@
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-
 import which from 'which';
 
 export const PREVIEW_PORT = 8090;
