@@ -1,9 +1,10 @@
 import { createFrequencySmoother } from './analyzer/frequencySmoother';
-import { estimatePitchFromSpacing, isHarmonicSeries } from './analyzer/harmonicSeries';
+import { createFundamentalFinder } from './analyzer/fundamentalFinder';
 import { selectLoudestPeaks } from './analyzer/loudestPeaks';
-import { findLowestMode, isSamePartial } from './analyzer/lowestMode';
-import { createSpectralPeakFinder, MIN_PEAK_HZ, type SpectralPeak } from './analyzer/spectralPeaks';
-import { computeAcPower, convertPowerToDb, SILENCE_THRESHOLD_DBFS } from './level';
+import { isSamePartial } from './analyzer/lowestMode';
+import { createSoundFrameCounter } from './analyzer/soundFrameCounter';
+import { createSpectralPeakFinder, type SpectralPeak } from './analyzer/spectralPeaks';
+import { computeAcPower, convertPowerToDb } from './level';
 import { createPitchDetector } from './pitchDetector';
 import { createMultiResolutionSpectrum } from './spectrum/multiResolutionSpectrum';
 import { isValidFrame } from './spectrum/shortTimeSpectrum';
@@ -23,7 +24,10 @@ export interface FrequencyReading {
 }
 
 export interface FrequencyAnalyzer {
-  /** Takes consecutive frames of `FRAME_SIZE` samples. Returns null for silence and for noise. */
+  /**
+   * Takes consecutive frames of `FRAME_SIZE` samples. Returns null for silence and for noise, and for
+   * a shorter frame or one with a non-finite sample. Throws a RangeError for a longer frame.
+   */
   processFrame(frame: Float32Array): FrequencyReading | null;
   /** The three highest peaks of the last frame, for a sound that has no tone. Empty in silence. */
   findNoisePeaks(): SpectralPeak[];
@@ -33,54 +37,36 @@ export function createFrequencyAnalyzer({ sampleRate }: { sampleRate: number }):
   const pitchDetector = createPitchDetector({ sampleRate });
   const spectrum = createMultiResolutionSpectrum(sampleRate, STAGE_COUNT);
   const findPeaks = createSpectralPeakFinder(spectrum.stages);
+  const fundamentalFinder = createFundamentalFinder();
   const smoother = createFrequencySmoother();
   const longestWindowFrameCount = spectrum.stages[0].windowFrameCount;
+  const countSoundFrames = createSoundFrameCounter();
   let soundFrameCount = 0;
-  let previousHz: number | null = null;
-
-  function clearHistory(): null {
-    soundFrameCount = 0;
-    previousHz = null;
-    smoother.clear();
-    return null;
-  }
-
-  function findFundamental(
-    peaks: SpectralPeak[],
-    [loudest, secondLoudest]: SpectralPeak[],
-    pitchHz: number | undefined,
-  ): SpectralPeak | null {
-    if (pitchHz !== undefined && isHarmonicSeries(peaks, loudest, pitchHz)) {
-      return { frequencyHz: pitchHz, levelDbfs: loudest.levelDbfs };
-    }
-    // Until the longest window is full, the lowest partial is missing from `peaks` or displaced.
-    if (soundFrameCount < longestWindowFrameCount) return null;
-    // The detector is made for tuning: it ignores background hum and has a narrower range.
-    if (secondLoudest) {
-      const spacingHz = estimatePitchFromSpacing(loudest, secondLoudest);
-      if (spacingHz >= MIN_PEAK_HZ && isHarmonicSeries(peaks, loudest, spacingHz)) {
-        return { frequencyHz: spacingHz, levelDbfs: loudest.levelDbfs };
-      }
-    }
-    return findLowestMode(peaks, loudest, previousHz);
-  }
 
   return {
     processFrame(frame) {
       const pitch = pitchDetector.processFrame(frame);
-      if (!isValidFrame(frame)) return clearHistory();
-      spectrum.appendFrame(frame);
-      if (convertPowerToDb(computeAcPower(frame)) < SILENCE_THRESHOLD_DBFS) return clearHistory();
-      if (++soundFrameCount < MIN_SOUND_FRAME_COUNT) return null;
+      const isValid = isValidFrame(frame);
+      if (isValid) spectrum.appendFrame(frame);
+      soundFrameCount = countSoundFrames(convertPowerToDb(isValid ? computeAcPower(frame) : 0));
+      if (soundFrameCount < MIN_SOUND_FRAME_COUNT) {
+        fundamentalFinder.clear();
+        smoother.clear();
+        return null;
+      }
 
       const peaks = findPeaks(TONE_PROMINENCE_DB);
       const loudestPeaks = selectLoudestPeaks(peaks);
       if (loudestPeaks.length === 0) return null;
-      const fundamental = findFundamental(peaks, loudestPeaks, pitch?.frequencyHz);
+      const fundamental = fundamentalFinder.findFundamental({
+        peaks,
+        loudestPeaks,
+        pitchHz: pitch?.frequencyHz ?? null,
+        isWindowFull: soundFrameCount >= longestWindowFrameCount,
+      });
       if (!fundamental) return null;
 
       const frequencyHz = smoother.append(fundamental.frequencyHz, fundamental.levelDbfs);
-      previousHz = frequencyHz;
       // The list and the readout show one number for one partial.
       const listed = loudestPeaks.find((peak) => isSamePartial(peak.frequencyHz, frequencyHz));
       if (listed) listed.frequencyHz = frequencyHz;

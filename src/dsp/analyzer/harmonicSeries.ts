@@ -19,6 +19,13 @@ const LOWER_MODE_RANGE_DB = 12;
 const MIN_SUPPORT_RATIO = convertDbToPower(-15);
 const MAX_UNSUPPORTED_HARMONIC = 2;
 
+/** Returns which harmonic of `pitchHz` the frequency is, or null if it is none. */
+export function findHarmonicNumber(frequencyHz: number, pitchHz: number): number | null {
+  const harmonic = Math.round(frequencyHz / pitchHz);
+  const maxDeviation = Math.min(MAX_HARMONIC_DEVIATION, MAX_RELATIVE_DEVIATION * harmonic);
+  return Math.abs(frequencyHz / pitchHz - harmonic) <= maxDeviation ? harmonic : null;
+}
+
 /**
  * Whether most of the power of `peaks` lies in a run of harmonics of `pitchHz`. Any few partials,
  * such as a bowl's, are near multiples of some low frequency, but not near consecutive multiples.
@@ -38,15 +45,15 @@ export function isHarmonicSeries(
     if (levelDbfs < loudest.levelDbfs - MAX_RANGE_DB) continue;
     const power = convertDbToPower(levelDbfs);
     totalPower += power;
-    const harmonic = Math.round(frequencyHz / pitchHz);
-    const deviation = Math.abs(frequencyHz / pitchHz - harmonic);
-    if (harmonic === 0 && levelDbfs > loudest.levelDbfs - LOWER_MODE_RANGE_DB) return false;
+    const isBelowPitch = frequencyHz < pitchHz / 2;
+    if (isBelowPitch && levelDbfs > loudest.levelDbfs - LOWER_MODE_RANGE_DB) return false;
+    const harmonic = findHarmonicNumber(frequencyHz, pitchHz);
+    if (harmonic === null || harmonic - previousHarmonic > MAX_HARMONIC_STEP) continue;
     const step = harmonic - previousHarmonic;
-    const maxDeviation = Math.min(MAX_HARMONIC_DEVIATION, MAX_RELATIVE_DEVIATION * harmonic);
-    if (deviation > maxDeviation || step > MAX_HARMONIC_STEP) continue;
+    const relativeDeviation = Math.abs(frequencyHz / (harmonic * pitchHz) - 1);
     seriesPower += power;
     if (harmonic % loudestHarmonic !== 0) supportPower += power;
-    const isOddStep = step === 2 && deviation < MAX_ODD_RELATIVE_DEVIATION * harmonic;
+    const isOddStep = step === 2 && relativeDeviation < MAX_ODD_RELATIVE_DEVIATION;
     if (previousHarmonic > 0 && (step === 1 || isOddStep)) stepCount++;
     previousHarmonic = harmonic;
   }

@@ -6,8 +6,6 @@ import { createSnapshot } from '@/testing/createSnapshot';
 import { advanceTime, dispatchAction, layOutPlots, renderApp } from '@/testing/renderApp';
 import { startTestStore } from '@/testing/startTestStore';
 
-// The library's Jest setup replaces FlashList with an export that version 2.0.2 lacks.
-jest.mock('@shopify/flash-list', () => jest.requireActual('@shopify/flash-list'));
 // Metro bundles the source. In the CommonJS build, Babel does not recognize the gestures' worklets.
 jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
   jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
@@ -81,6 +79,7 @@ describe('snapshot detail', () => {
     fireEvent.changeText(screen.getByLabelText('Note'), 'Felt mallet');
     await advanceTime();
 
+    screen.unmount();
     const { store } = await startTestStore(services);
     expect(selectSnapshots(store.getState())[1]).toMatchObject({
       label: 'Large bowl',
