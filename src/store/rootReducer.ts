@@ -1,6 +1,7 @@
 import { combineSlices } from '@reduxjs/toolkit';
 import type { UnknownAction } from '@reduxjs/toolkit';
 
+import { breathingSetupSlice } from './breathing/breathingSetupSlice';
 import { COMMUNITY_PERSISTED_SLICES, COMMUNITY_TRANSIENT_SLICES } from './community/slices';
 import { JOURNAL_PERSISTED_SLICES } from './journal/slices';
 import { lifecycleSlice } from './lifecycleSlice';
@@ -17,6 +18,7 @@ export const PERSISTED_SLICES = [
   settingsSlice,
   customTonesSlice,
   favoritesSlice,
+  breathingSetupSlice,
   ...PLAYBACK_PERSISTED_SLICES,
   ...SESSIONS_PERSISTED_SLICES,
   ...SNAPSHOTS_PERSISTED_SLICES,

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/src/components/layout/NotFoundScreen';
+export { JournalScreen as default } from '@/src/components/journal/JournalScreen';

@@ -1,1 +1,3 @@
-export const JOURNAL_PERSISTED_SLICES = [] as const;
+import { journalDraftsSlice, journalEntriesSlice } from './journalSlices';
+
+export const JOURNAL_PERSISTED_SLICES = [journalEntriesSlice, journalDraftsSlice] as const;

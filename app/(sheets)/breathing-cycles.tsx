@@ -1,0 +1,1 @@
+export { CycleCountSheet as default } from '@/src/components/breathing/CycleCountSheet';

@@ -1,0 +1,1 @@
+export { PatternSheet as default } from '@/src/components/breathing/PatternSheet';

@@ -1,0 +1,1 @@
+export { SessionLinkSheet as default } from '@/src/components/journal/SessionLinkSheet';

@@ -1,0 +1,1 @@
+export { ToneLinkSheet as default } from '@/src/components/journal/ToneLinkSheet';
