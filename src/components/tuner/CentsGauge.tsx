@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { Accidental } from '@/src/dsp/notes';
 import type { Tuner } from '@/src/hooks/tuner/useTuner';
@@ -23,7 +24,7 @@ export function CentsGauge({
   idleStatus,
 }: CentsGaugeProps): ReactElement {
   return (
-    <PlotArea minHeight={184} style={{ flexGrow: 2 }}>
+    <PlotArea minHeight={176} style={styles.area}>
       {(size) => {
         const geometry = computeGaugeGeometry(size);
         return (
@@ -47,3 +48,8 @@ export function CentsGauge({
     </PlotArea>
   );
 }
+
+const styles = StyleSheet.create({
+  // Twice the history's share of the spare height.
+  area: { flexGrow: 2 },
+});
