@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/src/components/layout/NotFoundScreen';
+export { HomeScreen as default } from '@/src/components/home/HomeScreen';

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/src/components/layout/NotFoundScreen';
+export { ToneLibraryScreen as default } from '@/src/components/tones/ToneLibraryScreen';

@@ -1,0 +1,1 @@
+export { EditToneSheet as default } from '@/src/components/tones/EditToneSheet';

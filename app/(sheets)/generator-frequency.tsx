@@ -1,0 +1,1 @@
+export { GeneratorFrequencySheet as default } from '@/src/components/generator/GeneratorFrequencySheet';

@@ -1,0 +1,1 @@
+export { GeneratorScreen as default } from '@/src/components/generator/GeneratorScreen';
