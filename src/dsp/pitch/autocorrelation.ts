@@ -4,29 +4,24 @@ import type { Partials } from './partials';
 export const MAX_HARMONIC_DEVIATION = 0.2;
 
 /** A partial counts half when it misses its harmonic by this fraction plus `TOLERANCE_HZ`. */
-const RELATIVE_TOLERANCE = 0.03;
+const RELATIVE_TOLERANCE = 0.025;
 const TOLERANCE_HZ = 2;
 /** Correlation of a partial below the fundamental, which that fundamental cannot explain. */
 const SUBHARMONIC_CORRELATION = -0.3;
 /** Higher values make the harmonic spacing follow a stiff string's partials more slowly. */
 const SPACING_INERTIA = 2;
-/** Every multiple of a period correlates as well as the period, so each octave up gains 5%. */
-const OCTAVE_EXPONENT = 0.07;
-const SCORE_REFERENCE_HZ = 200;
 
 /** A possible fundamental frequency and the evidence for it. */
 export interface Candidate {
   frequencyHz: number;
   /** Normalized autocorrelation at the period: 1 if every partial is a harmonic. */
   correlation: number;
-  /** `correlation` with a preference for higher frequencies; comparable between candidates. */
-  score: number;
   /** Sum of the prominence of the harmonics. */
   prominence: number;
 }
 
 export function createCandidate(): Candidate {
-  return { frequencyHz: 0, correlation: 0, score: 0, prominence: 0 };
+  return { frequencyHz: 0, correlation: 0, prominence: 0 };
 }
 
 /**
@@ -74,6 +69,5 @@ export function correlatePartials(
   }
   candidate.frequencyHz = hzWeightSum > 0 ? weightedHzSum / hzWeightSum : fundamentalHz;
   candidate.correlation = correlation;
-  candidate.score = correlation * (fundamentalHz / SCORE_REFERENCE_HZ) ** OCTAVE_EXPONENT;
   candidate.prominence = prominence;
 }

@@ -6,16 +6,21 @@ import type { Partials } from './partials';
 const ANCHOR_COUNT = 3;
 /** Highest harmonic number that such a partial may have. */
 const MAX_ANCHOR_HARMONIC = 12;
+/**
+ * Every multiple of a period correlates as well as the period, and better if it happens to fit a
+ * stray partial. So the highest note within this ratio of the best correlation wins.
+ */
+const PEAK_RATIO = 0.86;
 const SEMITONE_RATIO = 2 ** (1 / 12);
 
 export interface BestCandidate extends Candidate {
-  /** `score` minus that of the best higher note. A small lead suggests a subharmonic. */
+  /** Correlation that a higher note lacked to win. A small lead suggests a subharmonic. */
   lead: number;
   /** Weight of the heaviest partial. */
   dominance: number;
 }
 
-/** Returns the candidate with the highest score, in an object that the next call overwrites. */
+/** Returns the most likely fundamental, in an object that the next call overwrites. */
 export type CandidateSearch = (partials: Partials) => BestCandidate;
 
 /** Returns the index of the heaviest partial lighter than `weightLimit`, or -1. */
@@ -49,28 +54,40 @@ function listFundamentals(partials: Partials, fundamentalsHz: Float64Array): num
 
 export function createCandidateSearch(): CandidateSearch {
   const fundamentalsHz = new Float64Array(ANCHOR_COUNT * MAX_ANCHOR_HARMONIC);
-  const scores = new Float64Array(fundamentalsHz.length);
+  const correlations = new Float64Array(fundamentalsHz.length);
   const best: BestCandidate = { ...createCandidate(), lead: 0, dominance: 0 };
+  let count = 0;
+
+  /** Returns the index of the best-correlated fundamental above `lowerLimitHz`, or -1. */
+  function findBestIndexAbove(lowerLimitHz: number): number {
+    let bestIndex = -1;
+    for (let index = 0; index < count; index++) {
+      if (fundamentalsHz[index] <= lowerLimitHz) continue;
+      if (bestIndex < 0 || correlations[index] > correlations[bestIndex]) bestIndex = index;
+    }
+    return bestIndex;
+  }
+
   return (partials) => {
-    const count = listFundamentals(partials, fundamentalsHz);
-    let bestHz = MIN_FREQUENCY_HZ;
-    let bestScore = -Infinity;
+    count = listFundamentals(partials, fundamentalsHz);
+    if (count === 0) {
+      best.frequencyHz = best.correlation = best.prominence = best.lead = best.dominance = 0;
+      return best;
+    }
     for (let index = 0; index < count; index++) {
       correlatePartials(partials, fundamentalsHz[index], best);
-      scores[index] = best.score;
-      if (best.score > bestScore) {
-        bestScore = best.score;
-        bestHz = fundamentalsHz[index];
-      }
+      correlations[index] = best.correlation;
     }
+    let rivalIndex = findBestIndexAbove(0);
+    const threshold = PEAK_RATIO * correlations[rivalIndex];
+    let bestHz: number;
+    do {
+      bestHz = fundamentalsHz[rivalIndex];
+      rivalIndex = findBestIndexAbove(SEMITONE_RATIO * bestHz);
+    } while (rivalIndex >= 0 && correlations[rivalIndex] >= threshold);
     correlatePartials(partials, bestHz, best);
-    best.dominance = count > 0 ? partials.weight[findHeaviestIndex(partials, Infinity)] : 0;
-    best.lead = best.score;
-    for (let index = 0; index < count; index++) {
-      if (fundamentalsHz[index] > SEMITONE_RATIO * bestHz) {
-        best.lead = Math.min(best.lead, best.score - scores[index]);
-      }
-    }
+    best.lead = threshold - (rivalIndex >= 0 ? correlations[rivalIndex] : 0);
+    best.dominance = partials.weight[findHeaviestIndex(partials, Infinity)];
     return best;
   };
 }

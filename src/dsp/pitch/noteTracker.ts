@@ -13,7 +13,7 @@ const MAX_MISSED_FRAME_COUNT = 8;
 const FOLLOW_PROMINENCE = 100;
 /** Frames after an onset in which any plausible rival ends the note. */
 const ATTACK_FRAME_COUNT = 4;
-/** Score by which a rival must beat the note. */
+/** Correlation by which a rival must beat the note. */
 const SWITCH_MARGIN = 0.15;
 /** The same for a subharmonic of an established note, which is usually a sympathetic string. */
 const SUBHARMONIC_MARGIN = 0.5;
@@ -48,7 +48,7 @@ function isBetterNote(rival: Candidate, note: Candidate, isEstablished: boolean)
     );
   }
   const isResonance = isEstablished && isOvertone(note.frequencyHz, rival.frequencyHz);
-  return rival.score > note.score + (isResonance ? SUBHARMONIC_MARGIN : SWITCH_MARGIN);
+  return rival.correlation > note.correlation + (isResonance ? SUBHARMONIC_MARGIN : SWITCH_MARGIN);
 }
 
 export function createNoteTracker(): NoteTracker {
