@@ -50,3 +50,27 @@ test('a call pauses the resequencer', async ({ page }) => {
   await expect(page.getByRole('button', { name: 'Resume' })).toBeVisible();
   await expect.poll(() => measurePeak(page)).toBe(0);
 });
+
+test('acceptance 8: a completed 1-minute session starts the streak', async ({ page }) => {
+  await page.clock.install({ time: new Date(2027, 0, 11, 12) });
+  await openApp(page, '/streak');
+  await expect(page.getByRole('img', { name: '0 days in a row' })).toBeVisible();
+
+  await page.getByRole('button', { name: 'Start a session' }).click();
+  await page.getByRole('button', { name: 'Length: 10 min' }).click();
+  await page.getByRole('radio', { name: '5', exact: true }).click();
+  for (let step = 0; step < 4; step++) {
+    await page.getByRole('button', { name: 'Decrease Length' }).click();
+  }
+  await page.getByRole('button', { name: 'Close' }).click();
+  await expect(page.getByRole('timer')).toHaveText('01:00');
+  await page.getByRole('button', { name: 'Start', exact: true }).click();
+  await page.clock.fastForward('01:00');
+
+  await expect.poll(() => measurePeak(page), { message: 'the chime sounds' }).toBeGreaterThan(0.01);
+  await page.getByRole('button', { name: 'Done' }).click();
+  await page.goBack();
+
+  await expect(page.getByRole('img', { name: '1 day in a row' })).toBeVisible();
+  await expect(page.getByRole('img', { name: 'Today: 1 session' })).toBeVisible();
+});

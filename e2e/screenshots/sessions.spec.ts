@@ -75,6 +75,9 @@ defineScreenshots('completed timer', async ({ page, t, capture }) => {
 
   await page.getByText(t('session.summary.open')).click();
   await capture('session-summary');
+
+  await page.getByRole('button', { name: t('session.summary.write') }).click();
+  await capture('session-journal-entry');
 });
 
 defineScreenshots('binaural', async ({ page, t, capture }) => {
