@@ -76,7 +76,6 @@ export function SnapshotRow({ snapshot }: { snapshot: Snapshot }): ReactElement 
               : `${formatTime(takenAt)} · ${formatMeasuredHz(peakHz)}\u00a0Hz`}
           </AppText>
         </View>
-        <Icon name="chevron-right" color="muted" />
       </Touchable>
     </ReanimatedSwipeable>
   );

@@ -8,6 +8,8 @@ const MARGIN_OCTAVES = 0.05;
 const DEFAULT_RANGE = { minOctave: 0, maxOctave: 3 };
 /** A larger step between two frames is a new note, and the line breaks there. */
 const MAX_CONNECTED_OCTAVES = 0.2;
+/** A shorter line is a stray reading. It is erased, so that it does not widen the range. */
+const MIN_RUN_LENGTH = 3;
 /** A smaller change of `y` is invisible, so a steady tone is drawn as one segment. */
 const MIN_VISIBLE_RISE = 0.2;
 
@@ -42,10 +44,10 @@ export function convertOctaveToHz(octave: number): number {
   return BASE_HZ * 2 ** octave;
 }
 
-function findRange(octaves: Float64Array): TraceRange {
+function findRange(octaves: Float64Array, count: number): TraceRange {
   let lowest = Infinity;
   let highest = -Infinity;
-  for (let index = 0, count = octaves.length; index < count; index++) {
+  for (let index = 0; index < count; index++) {
     if (octaves[index] < lowest) lowest = octaves[index];
     if (octaves[index] > highest) highest = octaves[index];
   }
@@ -83,17 +85,28 @@ export function createPitchTrace({ sampleRate }: { sampleRate: number }): PitchT
   // Octaves above BASE_HZ, oldest first; NaN marks a frame without a reading.
   const octaves = new Float64Array(Math.round((TRACE_SECONDS * sampleRate) / FRAME_SIZE)).fill(NaN);
   const listeners = new Set<() => void>();
+  const lastIndex = octaves.length - 1;
+  let runLength = 0;
+
+  function countConfirmedFrames(): number {
+    return octaves.length - (runLength < MIN_RUN_LENGTH ? runLength : 0);
+  }
+
   return {
     append(frequencyHz) {
+      const octave = frequencyHz === null ? NaN : Math.log2(frequencyHz / BASE_HZ);
+      const isConnected = Math.abs(octave - octaves[lastIndex]) <= MAX_CONNECTED_OCTAVES;
+      if (!isConnected) octaves.fill(NaN, countConfirmedFrames());
+      runLength = isConnected ? runLength + 1 : 1;
       octaves.copyWithin(0, 1);
-      octaves[octaves.length - 1] = frequencyHz === null ? NaN : Math.log2(frequencyHz / BASE_HZ);
+      octaves[lastIndex] = octave;
       listeners.forEach((listener) => listener());
     },
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    findRange: () => findRange(octaves),
+    findRange: () => findRange(octaves, countConfirmedFrames()),
     draw: (sink, area) => drawLine(octaves, sink, area),
   };
 }

@@ -47,6 +47,14 @@ describe('createPitchTrace', () => {
     expect(createTrace([210, 5]).findRange()).toEqual({ minOctave: 0, maxOctave: 2 });
   });
 
+  it('erases a stray reading', () => {
+    expect(drawTrace(createTrace([900, 2], [200, 5])).path).toBe('M698,50 L702,50');
+  });
+
+  it('keeps its range until a new frequency has lasted three frames', () => {
+    expect(createTrace([210, 5], [5000, 2]).findRange()).toEqual({ minOctave: 0, maxOctave: 2 });
+  });
+
   it('widens the range to hold every reading', () => {
     expect(createTrace([60, 5], [1090, 5]).findRange()).toEqual({ minOctave: -1, maxOctave: 4 });
   });

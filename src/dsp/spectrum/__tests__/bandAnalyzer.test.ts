@@ -9,7 +9,7 @@ import {
 } from '@/testing/signals';
 
 import { createBandAnalyzer } from '../bandAnalyzer';
-import { computePercentages } from '../bands';
+import { computePercentages, computeTotalLevel } from '../bands';
 import { createPeakHold } from '../peakHold';
 
 const sampleRate = 48000;
@@ -95,6 +95,16 @@ describe('computePercentages', () => {
 
   it('rounds up the largest remainders', () => {
     expect(computePercentages([33.2, 33.45, 33.35])).toEqual([33, 34, 33]);
+  });
+});
+
+describe('computeTotalLevel', () => {
+  it('adds the power of the bands', () => {
+    expect(computeTotalLevel([60, 0, 60])).toBeCloseTo(63.01);
+  });
+
+  it('is 0 in silence', () => {
+    expect(computeTotalLevel([0, 0, 0])).toBe(0);
   });
 });
 
