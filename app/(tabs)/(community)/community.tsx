@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/src/components/layout/NotFoundScreen';
+export { CommunityScreen as default } from '@/src/components/community/CommunityScreen';

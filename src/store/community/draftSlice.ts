@@ -45,3 +45,8 @@ export function selectToneAttachment(
   if (customTone) return { toneId: null, toneHz: customTone.hz, toneWaveform: customTone.waveform };
   return null;
 }
+
+export function selectHasDraft(state: Parameters<typeof selectDraft>[0]): boolean {
+  const { text, tone } = selectDraft(state);
+  return text.trim() !== '' || tone !== null;
+}

@@ -1,0 +1,1 @@
+export { AttachToneSheet as default } from '@/src/components/community/compose/AttachToneSheet';

@@ -1,0 +1,1 @@
+export { RulesSheet as default } from '@/src/components/community/RulesSheet';

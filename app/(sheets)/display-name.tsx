@@ -1,0 +1,1 @@
+export { DisplayNameSheet as default } from '@/src/components/account/DisplayNameSheet';

@@ -1,0 +1,1 @@
+export { PostActionsSheet as default } from '@/src/components/community/PostActionsSheet';
