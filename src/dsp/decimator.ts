@@ -14,7 +14,6 @@ export interface DecimatorOptions {
 export interface Decimator {
   /** Returns `blockSize / factor` samples, in a buffer that the next call overwrites. */
   process(block: Float32Array): Float64Array;
-  clear(): void;
 }
 
 /** Hann-windowed sinc with unity gain at DC. `cutoff` is in cycles per sample. */
@@ -40,9 +39,6 @@ export function createDecimator(options: DecimatorOptions): Decimator {
       input.set(block, overlapCount);
       filterAndDownsample(input, taps, factor, output);
       return output;
-    },
-    clear() {
-      input.fill(0);
     },
   };
 }

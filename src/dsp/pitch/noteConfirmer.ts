@@ -17,9 +17,9 @@ const FAINT_FRAME_COUNT = 4;
 const MIN_ATTACK_LEAD = 0.05;
 /** One frame after an onset, the window resolves the partials of notes above this frequency. */
 const RESOLVED_HZ_PER_FRAME = 60;
-/** A partial with this weight may be a loud harmonic, up to the sixth, that hides the others. */
+/** A partial with this weight may be a loud harmonic whose leakage hides the others for longer. */
 const LONE_PARTIAL_WEIGHT = 0.85;
-const MAX_LONE_HARMONIC = 6;
+const LONE_PARTIAL_HZ_PER_FRAME = 600;
 
 /** Decides when a new note is reliable enough to show. No reading is better than a wrong one. */
 export interface NoteConfirmer {
@@ -35,8 +35,8 @@ export function isPlausibleNote({ correlation, prominence }: BestCandidate): boo
 /** Whether the part of the window since the onset is long enough to show the note's partials. */
 function isResolved({ frequencyHz, dominance }: BestCandidate, framesSinceOnset: number): boolean {
   if (framesSinceOnset >= WINDOW_FRAME_COUNT) return true;
-  const lowestHz = dominance > LONE_PARTIAL_WEIGHT ? frequencyHz / MAX_LONE_HARMONIC : frequencyHz;
-  return lowestHz * framesSinceOnset >= RESOLVED_HZ_PER_FRAME;
+  const minHz = dominance > LONE_PARTIAL_WEIGHT ? LONE_PARTIAL_HZ_PER_FRAME : RESOLVED_HZ_PER_FRAME;
+  return frequencyHz * framesSinceOnset >= minHz;
 }
 
 function countRequiredFrames(candidate: BestCandidate, framesSinceOnset: number): number {

@@ -17,7 +17,7 @@ describe('createNoteConfirmer', () => {
     ['a low bass note', { frequencyHz: 41 }, 2],
     ['a lone partial that could be a harmonic', { frequencyHz: 165, dominance: 1 }, 3],
     ['a possible subharmonic', { lead: 0.01 }, 4],
-  ])('after an onset confirms %s in due time', (_, changes, expectedFrame) => {
+  ])('after an onset confirms %s with %j at frame %i', (_, changes, expectedFrame) => {
     expect(findConfirmationFrame(changes, 0)).toBe(expectedFrame);
   });
 
