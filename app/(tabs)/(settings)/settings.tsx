@@ -1,1 +1,1 @@
-export { SettingsScreen as default } from '@/src/components/settings/SettingsScreen';
+export { AppSettingsScreen as default } from '@/src/components/settings/AppSettingsScreen';

@@ -14,7 +14,7 @@ import { ListRow } from '../ui/ListRow';
 
 import { MaxVolumeRow } from './MaxVolumeRow';
 
-export function SettingsScreen(): ReactElement {
+export function AppSettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const { language, formatFrequency } = useFormatters();
