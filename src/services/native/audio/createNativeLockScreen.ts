@@ -21,6 +21,8 @@ const COMMAND_EVENTS = [
   ['play', 'playbackNotificationPlay'],
   ['pause', 'playbackNotificationPause'],
   ['stop', 'playbackNotificationStop'],
+  // Android draws no Stop button beside Pause. There, dismissing the paused notification stops.
+  ['stop', 'playbackNotificationDismissed'],
 ] as const;
 
 export function createNativeLockScreen(): LockScreenService {

@@ -219,4 +219,14 @@ describe('lock screen', () => {
       'stop',
     ]);
   });
+
+  it('reports a dismissed Android notification as Stop', () => {
+    const { lockScreen, emitEvent } = createServices('android');
+    const listener = jest.fn();
+    lockScreen.subscribe(listener);
+
+    emitEvent('playbackNotificationDismissed', {});
+
+    expect(listener.mock.calls).toEqual([['stop']]);
+  });
 });
