@@ -1,1 +1,1 @@
-export { HomeScreen as default } from '@/src/components/home/HomeScreen';
+export { HomeTab as default } from '@/src/components/home/HomeTab';

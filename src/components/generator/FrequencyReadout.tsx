@@ -60,7 +60,7 @@ export function FrequencyReadout(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  readout: { paddingTop: spacing.md, paddingBottom: spacing.md, backgroundColor: palette.plot },
+  readout: { paddingVertical: spacing.sm, backgroundColor: palette.plot },
   unit: { fontFamily: fontFamily.mono },
   caption: { paddingHorizontal: SCREEN_PADDING, fontVariant: ['tabular-nums'] },
 });

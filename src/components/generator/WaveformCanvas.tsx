@@ -66,7 +66,7 @@ export function WaveformCanvas({
   const vertices = CYCLE_VERTICES[waveform];
   const { width, height } = size;
   const centerY = height / 2;
-  const amplitude = 0.8 * centerY;
+  const amplitude = Math.min(0.8 * centerY, width / 4);
 
   // Both ends lie on the center line outside the canvas, so one path serves as stroke and fill.
   const wave = useDerivedValue(() => {

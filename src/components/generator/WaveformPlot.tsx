@@ -13,7 +13,7 @@ import { PlotArea } from '../ui/PlotArea';
 import { WaveformCanvas } from './WaveformCanvas';
 import type { WaveformCanvasProps } from './WaveformCanvas';
 
-const MIN_HEIGHT = 64;
+const MIN_HEIGHT = 56;
 
 /** The high-pitch notice covers the plot, so that the slider does not move under the finger. */
 export function WaveformPlot(canvasProps: WaveformCanvasProps): ReactElement {

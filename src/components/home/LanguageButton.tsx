@@ -1,11 +1,11 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { LANGUAGE_NAMES } from '@/src/data/languages';
 import { useFormatters } from '@/src/hooks/useFormatters';
-import { MIN_TOUCH_SIZE, palette, radius, spacing } from '@/src/theme';
+import { MIN_TOUCH_SIZE, spacing } from '@/src/theme';
 
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
@@ -15,32 +15,28 @@ export function LanguageButton(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const languageName = LANGUAGE_NAMES[useFormatters().language];
-  // The native header has a fixed height, which limits the text size.
+  // The native header has a fixed height, which limits the text size. iOS draws the capsule.
   return (
     <Touchable
       aria-label={t('home.changeLanguage', { language: languageName })}
       onPress={() => router.navigate('/language')}
-      style={styles.touchArea}
+      style={styles.button}
     >
-      <View style={styles.pill}>
-        <Icon name="translate" size={16} color="accent" />
-        <AppText variant="captionStrong" maxFontSizeMultiplier={1.2}>
-          {languageName}
-        </AppText>
-      </View>
+      <Icon name="translate" size={18} color="accent" />
+      <AppText variant="captionStrong" maxFontSizeMultiplier={1.2}>
+        {languageName}
+      </AppText>
+      <Icon name="chevron-down" size={16} />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  touchArea: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
-  pill: {
+  button: {
+    minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-    borderRadius: radius.pill,
-    backgroundColor: palette.surface,
   },
 });

@@ -92,7 +92,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
     backgroundColor: palette.surface,
   },
-  tile: { gap: 6, paddingVertical: spacing.md },
+  tile: { gap: 6, paddingHorizontal: 2, paddingVertical: spacing.md },
   shortcut: {
     minHeight: MIN_TOUCH_SIZE + spacing.xs,
     flexDirection: 'row',

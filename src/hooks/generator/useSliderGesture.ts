@@ -14,6 +14,8 @@ import type { SliderState } from './useSliderState';
 
 /** A touch this close to the thumb's center holds the thumb where it is. */
 const GRAB_RADIUS = 12;
+/** A resting finger drifts by less than this, and must not change a typed frequency. */
+const MIN_DRAG_DISTANCE = 2;
 
 export interface SliderTrack {
   /** The x of position 0, in the coordinates of the view that has the gesture. */
@@ -30,6 +32,7 @@ export function useSliderGesture(
   const { haptics } = useServices();
   const { previewFrequency, saveFrequency } = useGeneratorFrequency();
   const grabOffset = useSharedValue(0);
+  const hasMoved = useSharedValue(false);
 
   function previewPosition(newPosition: number): void {
     previewFrequency(convertSliderPositionToHz(newPosition));
@@ -56,14 +59,15 @@ export function useSliderGesture(
       const offset = x - (startX + position.get() * length);
       const isOnThumb = Math.abs(offset) <= GRAB_RADIUS;
       isDragging.set(true);
+      hasMoved.set(false);
       grabOffset.set(isOnThumb ? offset : 0);
       if (!isOnThumb) moveThumb(x);
       scheduleOnRN(startTone);
     })
-    .onChange(({ x, changeX }) => {
+    .onUpdate(({ x, translationX }) => {
       'worklet';
-      // A resting finger must not round a typed frequency to the slider's resolution.
-      if (changeX !== 0) moveThumb(x - grabOffset.get());
+      if (Math.abs(translationX) >= MIN_DRAG_DISTANCE) hasMoved.set(true);
+      if (hasMoved.get()) moveThumb(x - grabOffset.get());
     })
     .onFinalize(() => {
       'worklet';

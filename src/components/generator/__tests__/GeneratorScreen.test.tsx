@@ -27,7 +27,7 @@ async function dragSlider(startX, ...pathXs) {
   act(() =>
     fireGestureHandler(getByGestureTestId('frequency-slider'), [
       { state: State.BEGAN, x: startX },
-      { state: State.ACTIVE, x: startX },
+      { state: State.ACTIVE, x: startX, translationX: 0 },
       ...pathXs.map((x) => ({ x, translationX: x - startX })),
       { state: State.END },
     ]),
@@ -68,7 +68,7 @@ describe('the slider', () => {
     await typeFrequency('136.15');
     await advanceTime(100);
     const thumbX = TRACK_INSET + convertHzToPosition(136.15) * (WINDOW_WIDTH - 2 * TRACK_INSET);
-    await dragSlider(thumbX + 5, thumbX + 5);
+    await dragSlider(thumbX + 5, thumbX + 6);
     expect(services.audioEngine.getSoundingFrequencies()).toEqual([136.15]);
   });
 
@@ -130,7 +130,7 @@ it('shows the nearest note of a typed frequency', async () => {
 
 it.each([
   ['', 'The field is empty. Type a frequency.'],
-  ['loud', "That isn't a number. Type one like 136.1."],
+  ['loud', 'That isn’t a number. Type one like 136.1.'],
   ['19', 'Too low. The lowest is 20 Hz.'],
   ['25,000', 'Too high. The highest is 20,000 Hz.'],
   ['20.000', /That could mean 20 Hz or 20,000 Hz/],
@@ -143,9 +143,9 @@ it.each([
 
 it('shows the high-pitch notice from 15,000 Hz', async () => {
   const { store } = await renderApp('/generator');
-  expect(screen.queryByText(/Don't turn it up/)).toBeNull();
+  expect(screen.queryByText(/Don’t turn it up/)).toBeNull();
   await dispatchAction(store, saveSoundSettings({ generatorHz: 15_000 }));
-  expect(screen.getByText(/Don't turn it up/)).toBeOnTheScreen();
+  expect(screen.getByText(/Don’t turn it up/)).toBeOnTheScreen();
 });
 
 describe('saving as a favorite', () => {
@@ -177,7 +177,7 @@ describe('saving as a favorite', () => {
     await saveAsFavorite('Big bowl');
     expect(selectCustomTones(store.getState())).toHaveLength(1);
     expect(screen.queryByText(/is in your favorites/)).toBeNull();
-    expect(screen.getByText(/aren't saved yet/)).toBeOnTheScreen();
+    expect(screen.getByText(/aren’t saved yet/)).toBeOnTheScreen();
   });
 
   it.each(['', '?hz=5', '?hz=abc', '?hz=440&waveform=saw'])(

@@ -39,8 +39,8 @@ it.each([
 
 it.each([
   ['Mosquito repellent', /does not stop mosquito bites. Use a bed net and repellent/],
-  ['Mosquito repellent', /Can't hear it\? Don't turn it up. Children and pets may hear it/],
-  ['Dog and cat repellent', /Can't hear it\? Don't turn it up. Children and pets may hear it/],
+  ['Mosquito repellent', /Can’t hear it\? Don’t turn it up. Children and pets may hear it/],
+  ['Dog and cat repellent', /Can’t hear it\? Don’t turn it up. Children and pets may hear it/],
   ['Parasite-clearing', /not a treatment.*see a health worker/],
 ])('shows in the %s group the notice %s', async (groupName, expectedNotice) => {
   await renderApp('/tones');

@@ -2,7 +2,6 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { store as routerStore } from 'expo-router/build/global-state/router-store';
 
 import { saveSession } from '@/src/store/sessions/sessionHistorySlice';
-import { updateSettings } from '@/src/store/settings/settingsSlice';
 import { toggleFavorite } from '@/src/store/tones/toneThunks';
 import { advanceTime, dispatchAction, renderApp } from '@/testing/renderApp';
 
@@ -75,16 +74,17 @@ it('shows the high-pitch notice while a repellent favorite plays', async () => {
   const { store } = await renderApp('/');
   await dispatchAction(store, toggleFavorite('pet-repel-19000'));
   await pressButton(/^Play Whistle II/);
-  expect(screen.getByText(/Don't turn it up/)).toBeOnTheScreen();
+  expect(screen.getByText(/Don’t turn it up/)).toBeOnTheScreen();
 });
 
 it('translates the tool titles after the language switch', async () => {
-  const { store } = await renderApp('/');
-  await pressButton('Language: English');
+  await renderApp('/');
+  // The Settings tab, which is mounted after Home, has a row of the same name.
+  fireEvent.press(screen.getAllByRole('button', { name: 'Language: English' })[0]);
+  await advanceTime();
   fireEvent.press(screen.getByRole('radio', { name: /Kiswahili/ }));
   await advanceTime();
   expect(screen.getByRole('button', { name: 'Kichanganuzi' })).toBeOnTheScreen();
-  await dispatchAction(store, updateSettings({ language: 'en' }));
 });
 
 it.each([

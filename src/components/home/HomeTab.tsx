@@ -12,7 +12,7 @@ import { ToolGrid } from './ToolGrid';
 
 const APP_NAME = 'Antinode';
 
-export function HomeScreen(): ReactElement {
+export function HomeTab(): ReactElement {
   return (
     <Screen title={APP_NAME} headerRight={<LanguageButton />}>
       <StreakBanner />
