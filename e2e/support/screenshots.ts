@@ -8,11 +8,12 @@ import ht from '@/src/i18n/locales/ht.json';
 import pt from '@/src/i18n/locales/pt.json';
 import sw from '@/src/i18n/locales/sw.json';
 
+import { simulateFontScale } from './fontScale';
 import { test } from './test';
 
 const TRANSLATIONS = { en, es, fr, pt, ht, sw };
 
-/** Each variant is a language and a viewport. */
+/** Each variant is a language, a viewport and an optional font scale, as in `sw-390x844x2`. */
 const DEFAULT_VARIANTS = 'en-390x844,en-320x568,fr-390x844,fr-320x568,sw-390x844,sw-320x568';
 const VARIANTS = (process.env.SCREENSHOT_VARIANTS ?? DEFAULT_VARIANTS).split(',');
 
@@ -33,7 +34,7 @@ export function defineScreenshots(
   walk: (context: ScreenshotContext) => Promise<void>,
 ) {
   for (const variant of VARIANTS) {
-    const [language, width, height] = variant.split(/[-x]/);
+    const [language, width, height, fontScale] = variant.split(/[-x]/);
     test.describe(variant, () => {
       test.use({
         locale: language,
@@ -47,6 +48,7 @@ export function defineScreenshots(
           interpolation: { escapeValue: false },
         });
         async function capture(name: string) {
+          if (fontScale !== undefined) await simulateFontScale(page, Number(fontScale));
           await page.waitForTimeout(SETTLE_MS);
           await page.screenshot({
             path: `screenshots/${variant}/${name}.png`,
