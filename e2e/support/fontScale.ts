@@ -11,11 +11,14 @@ export async function simulateFontScale(page: Page, fontScale: number) {
   await page.evaluate(
     ({ fontScale, typography, limits }) => {
       const elements = [
-        ...document.querySelectorAll<HTMLElement>('[dir="auto"]:not([data-scaled])'),
+        ...document.querySelectorAll<HTMLElement>(
+          ':is([dir="auto"], [dir="auto"] span, input, textarea):not([data-scaled])',
+        ),
       ];
-      for (const element of elements) {
+      // Children come first, because they may inherit their size.
+      for (const element of elements.reverse()) {
         const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
-        const isNavigationBar = element.closest('[role="tablist"]') !== null;
+        const isNavigationBar = element.closest('[role="tablist"], h1[aria-level]') !== null;
         if (isNavigationBar || !/Inter|JetBrains/.test(fontFamily)) continue;
 
         const isAxis =
