@@ -1,4 +1,3 @@
-
 import { ApiError } from '@/src/api/ApiError';
 import type { ErrorCode } from '@/src/api/generated';
 import type { ZodType } from 'zod';
@@ -22,9 +21,9 @@ export function throwApiError(code: ErrorCode, retryAfterSeconds: number | null 
   throw new ApiError(code, `The fake API answered ${code}`, retryAfterSeconds);
 }
 
-/** Trims the body's strings, as the server does, and validates it. */
+/** Passes the body through JSON, trims its strings as the server does, and validates it. */
 export function parseBody<Body>({ body }: RouteContext, schema: ZodType<Body>): Body {
-  const entries = Object.entries(body ?? {}).map(([name, value]) => [
+  const entries = Object.entries(JSON.parse(JSON.stringify(body ?? {}))).map(([name, value]) => [
     name,
     typeof value === 'string' ? value.trim() : value,
   ]);

@@ -1,4 +1,3 @@
-
 import type { ApiTransport, CommunityServices } from '@/src/services/community';
 import { createHttpTransport } from '@/src/services/createHttpTransport';
 import * as Clipboard from 'expo-clipboard';

@@ -5,7 +5,6 @@ import { RestrictedMemberList } from '../account/RestrictedMemberList';
 import { AccessGate } from '../community/AccessGate';
 import { Screen } from '../layout/Screen';
 
-
 export function SuspendedMembersScreen(): ReactElement {
   const { t } = useTranslation();
   return (

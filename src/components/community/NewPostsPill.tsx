@@ -14,7 +14,7 @@ interface NewPostsPillProps {
   onPress: () => void;
 }
 
-/** Floats over the top of the feed, so that its arrival moves nothing. */
+/** Floats over the top of the feed. */
 export function NewPostsPill({ count, isBusy, onPress }: NewPostsPillProps): ReactElement {
   const { t } = useTranslation();
   const label = t('community.newPosts', { count });

@@ -1,15 +1,15 @@
 import { FlashList } from '@shopify/flash-list';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { FeedPost } from '@/src/api/generated';
 import { useCurrentTime } from '@/src/hooks/community/useCurrentTime';
 import type { Feed } from '@/src/hooks/community/useFeed';
 import { usePostActions } from '@/src/hooks/community/usePostActions';
-import { SCREEN_PADDING, spacing } from '@/src/theme';
+import { MIN_TOUCH_SIZE, SCREEN_PADDING, spacing } from '@/src/theme';
 
 import { createRefreshControl } from './createRefreshControl';
 import { PagingFooter } from './PagingFooter';
@@ -33,6 +33,13 @@ export function PostList({ feed }: { feed: Feed }): ReactElement {
     if (hasNewerPost) void listRef.current?.scrollToIndex({ index: 0, animated: false });
   }, [newestPostMs]);
 
+  // At the top, the list makes room for the pill. Further down, that would move what is being read.
+  const hasPill = feed.newPostCount > 0;
+  const [hasRoomForPill, setHasRoomForPill] = useState(false);
+  useEffect(() => {
+    setHasRoomForPill(hasPill && (listRef.current?.getAbsoluteLastScrollOffset() ?? 0) <= 0);
+  }, [hasPill]);
+
   return (
     <FlashList
       ref={listRef}
@@ -47,6 +54,9 @@ export function PostList({ feed }: { feed: Feed }): ReactElement {
       onEndReached={paging.loadNextPage}
       onEndReachedThreshold={2}
       refreshControl={createRefreshControl(feed)}
+      ListHeaderComponent={
+        <View style={{ height: hasRoomForPill ? MIN_TOUCH_SIZE : spacing.xs }} />
+      }
       ListFooterComponent={
         <PagingFooter paging={paging} completeMessage={t('community.paging.complete')} />
       }
@@ -56,5 +66,5 @@ export function PostList({ feed }: { feed: Feed }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: SCREEN_PADDING, paddingTop: spacing.xs },
+  list: { paddingHorizontal: SCREEN_PADDING },
 });

@@ -2,7 +2,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { isConnectionError } from '@/src/api/ApiError';
+import { hasErrorCode, isConnectionError } from '@/src/api/ApiError';
 import { prependPost } from '@/src/api/feed/feedData';
 import { updateFeed } from '@/src/api/feed/feedQuery';
 import { publishDraft } from '@/src/store/community/publishDraft';
@@ -42,7 +42,8 @@ export function usePublishing(): Publishing {
   function getFailureMessage(): string | null {
     if (data?.isEarlierVersion) return t('compose.earlierVersionPublished');
     if (isConnectionError(error)) return t('compose.noResponse');
-    return error === null ? null : translateError(error);
+    // A 401 has its own toast, and no longer applies once the member has signed in again.
+    return error === null || hasErrorCode(error, 'unauthenticated') ? null : translateError(error);
   }
 
   return {
