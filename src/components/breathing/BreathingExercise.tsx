@@ -82,7 +82,12 @@ export function BreathingExercise({ session }: { session: CurrentSession }): Rea
 
 const styles = StyleSheet.create({
   cycle: { paddingHorizontal: SCREEN_PADDING, paddingVertical: spacing.sm },
-  instruction: { flexGrow: 0.2, gap: spacing.xs, paddingHorizontal: SCREEN_PADDING },
+  instruction: {
+    flexGrow: 0.15,
+    gap: spacing.xs,
+    paddingTop: spacing.md,
+    paddingHorizontal: SCREEN_PADDING,
+  },
   title: { fontSize: 30, lineHeight: 38 },
   bar: { paddingHorizontal: spacing.xxl, paddingTop: spacing.lg, paddingBottom: spacing.md },
 });

@@ -60,7 +60,7 @@ export function EntryCard({ entry, isDraft, searchTerms }: EntryCardProps): Reac
     >
       <View style={styles.header}>
         <MoodFace mood={mood} size={36} />
-        <View style={styles.shrinkable}>
+        <View style={styles.heading}>
           <AppText variant="bodyStrong" numberOfLines={2}>
             {title}
           </AppText>
@@ -83,6 +83,7 @@ export function EntryCard({ entry, isDraft, searchTerms }: EntryCardProps): Reac
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, marginBottom: spacing.sm },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  heading: { flex: 1 },
   shrinkable: { flexShrink: 1 },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, paddingTop: 2 },
   tag: {

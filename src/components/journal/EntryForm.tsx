@@ -39,7 +39,7 @@ export function EntryForm({
   const { formatDateTime } = useFormatters();
   const { initialEntry, fields, updateFields } = draft;
   const bodyRef = useRef<TextInput>(null);
-  const [restoredFields] = useState(draft.hasChanges ? fields : null);
+  const [wasRestored] = useState(draft.hasChanges);
   const titleMessage = useLengthMessage(fields.title, MAX_TITLE_LENGTH);
   const bodyMessage = useLengthMessage(fields.body, MAX_BODY_LENGTH);
 
@@ -51,7 +51,7 @@ export function EntryForm({
             {formatDateTime(initialEntry.createdAt)}
           </AppText>
         )}
-        {fields === restoredFields && (
+        {wasRestored && (
           <View style={styles.preamble}>
             <Notice kind="info" icon="history" message={t('journal.draft.restored')} />
           </View>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsShortScreen } from '@/src/hooks/streak/useIsShortScreen';
 import { useFormatters } from '@/src/hooks/useFormatters';
 import type { StreakDay } from '@/src/store/streak/computeStreak';
 import { palette, radius } from '@/src/theme';
@@ -23,6 +24,7 @@ function getColors({ count, isInCurrentStreak }: StreakDay): {
 export function CalendarDay({ day }: { day: StreakDay }): ReactElement {
   const { t } = useTranslation();
   const { localizeDate } = useFormatters();
+  const isShort = useIsShortScreen();
   const { count, isToday } = day;
   const date = localizeDate(day.date);
   const colors = getColors(day);
@@ -36,7 +38,13 @@ export function CalendarDay({ day }: { day: StreakDay }): ReactElement {
       aria-label={`${dateText}: ${countText}`}
       style={[styles.ring, isToday && styles.todayRing]}
     >
-      <View style={[styles.cell, { backgroundColor: palette[colors.fill] }]}>
+      <View
+        style={[
+          styles.cell,
+          isShort ? styles.shortCell : styles.squareCell,
+          { backgroundColor: palette[colors.fill] },
+        ]}
+      >
         <AppText
           variant="value"
           color={colors.text}
@@ -59,7 +67,9 @@ const styles = StyleSheet.create({
     borderRadius: radius.md + 2 + RING_WIDTH,
   },
   todayRing: { borderColor: palette.text },
-  cell: { aspectRatio: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radius.md },
+  cell: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.md },
+  squareCell: { aspectRatio: 1 },
+  shortCell: { paddingTop: 2, paddingBottom: 6 },
   number: { fontSize: 13, lineHeight: 18 },
   dot: { position: 'absolute', bottom: '12%', width: 3, height: 3, borderRadius: radius.pill },
 });

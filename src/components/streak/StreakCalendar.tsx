@@ -51,7 +51,13 @@ export function StreakCalendar({ days }: { days: StreakDay[] }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  calendar: { width: '100%', maxWidth: 440, alignSelf: 'center', padding: spacing.md },
+  calendar: {
+    width: '100%',
+    maxWidth: 440,
+    alignSelf: 'center',
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
   row: { flexDirection: 'row' },
   column: { flex: 1 },
   weekday: { marginBottom: spacing.xs, textTransform: 'capitalize' },

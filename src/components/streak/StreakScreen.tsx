@@ -2,10 +2,12 @@ import { useRouter } from 'expo-router';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useStreak } from '@/src/hooks/streak/useStreak';
 import { useFormatters } from '@/src/hooks/useFormatters';
 import type { Streak } from '@/src/store/streak/computeStreak';
+import { SCREEN_PADDING, spacing } from '@/src/theme';
 
 import { Screen } from '../layout/Screen';
 import { AppText } from '../ui/AppText';
@@ -25,29 +27,14 @@ function formatTotalTime(t: TFunction, totalSec: number): string {
   return t('streak.hoursAndMinutes', { hours: Math.floor(totalMin / 60), minutes });
 }
 
-function StreakPrompt({ streak }: { streak: Streak }): ReactElement {
-  const { t } = useTranslation();
-  const router = useRouter();
-  const { isTodayActive, currentStreak } = streak;
-  const pendingKey = currentStreak > 0 ? 'streak.prompt.extend' : 'streak.prompt.begin';
-  return (
-    <>
-      <AppText variant="caption" color="secondary" isCentered>
-        {t(isTodayActive ? 'streak.prompt.done' : pendingKey)}
-      </AppText>
-      {!isTodayActive && (
-        <Button
-          label={t('streak.startSession')}
-          icon="play"
-          onPress={() => router.navigate('/session')}
-        />
-      )}
-    </>
-  );
+function getPromptName({ isTodayActive, currentStreak }: Streak): 'done' | 'extend' | 'begin' {
+  if (isTodayActive) return 'done';
+  return currentStreak > 0 ? 'extend' : 'begin';
 }
 
 export function StreakScreen(): ReactElement {
   const { t } = useTranslation();
+  const router = useRouter();
   const { formatNumber } = useFormatters();
   const streak = useStreak();
 
@@ -58,8 +45,16 @@ export function StreakScreen(): ReactElement {
       </Screen>
     );
   }
+
+  const startButton = (
+    <Button
+      label={t('streak.startSession')}
+      icon="play"
+      onPress={() => router.navigate('/session')}
+    />
+  );
   return (
-    <Screen title={t('tools.streak')} footer={<StreakPrompt streak={streak} />}>
+    <Screen title={t('tools.streak')} footer={streak.isTodayActive ? undefined : startButton}>
       <StreakCount dayCount={streak.currentStreak} />
       <ReadoutStrip>
         <Readout label={t('streak.best')} value={formatNumber(streak.bestStreak)} />
@@ -68,6 +63,13 @@ export function StreakScreen(): ReactElement {
       </ReadoutStrip>
       <SectionBand title={t('streak.lastThirtyDays')} />
       <StreakCalendar days={streak.lastThirtyDays} />
+      <AppText variant="caption" color="secondary" isCentered style={styles.prompt}>
+        {t(`streak.prompt.${getPromptName(streak)}`)}
+      </AppText>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  prompt: { paddingHorizontal: SCREEN_PADDING, paddingBottom: spacing.md },
+});

@@ -30,7 +30,16 @@ function foldCharacter(character: string): string {
 
 /** Removes letter case and accents. */
 function foldText(text: string): string {
-  return text.toLowerCase().replace(/[\u00c0-\u201d]/g, foldCharacter);
+  let foldedText = text.toLowerCase();
+  const pattern = /[\u00c0-\u036f\u1e00-\u201d]/g;
+  // On Hermes, one split per distinct character is faster than one `replace` match per occurrence.
+  for (let match = pattern.exec(foldedText); match; match = pattern.exec(foldedText)) {
+    const replacement = foldCharacter(match[0]);
+    if (replacement === match[0]) continue;
+    foldedText = foldedText.split(match[0]).join(replacement);
+    pattern.lastIndex = match.index;
+  }
+  return foldedText;
 }
 
 function getSearchText(entry: JournalEntry): string {

@@ -11,6 +11,12 @@ import {
   STORAGE_KEY_PREFIX,
 } from './recordFormat';
 
+/**
+ * async-storage's `multiGet` takes time in the square of its key count. Batches keep loading linear,
+ * and free the JavaScript thread between them.
+ */
+const READ_BATCH_SIZE = 200;
+
 /** Mirrors collections to key-value storage, one key per record. Calls must not overlap. */
 export interface RecordStorage {
   /** Returns the readable records among `allKeys`. An unreadable record is skipped and kept. */
@@ -30,7 +36,6 @@ export function createRecordStorage(storage: KeyValueStorage): RecordStorage {
 
   /** On Android one oversized row fails the whole `multiGet`, so the keys are then read singly. */
   async function readEntries(keys: string[]): ReturnType<KeyValueStorage['multiGet']> {
-    if (keys.length === 0) return [];
     try {
       return await storage.multiGet(keys);
     } catch {
@@ -50,12 +55,14 @@ export function createRecordStorage(storage: KeyValueStorage): RecordStorage {
   return {
     async readRecords(collectionName, schema, allKeys) {
       const keyPrefix = getCollectionKeyPrefix(collectionName);
-      const entries = await readEntries(allKeys.filter((key) => key.startsWith(keyPrefix)));
+      const keys = allKeys.filter((key) => key.startsWith(keyPrefix));
       const records: RecordMap<unknown> = {};
-      for (const [key, text] of entries) {
-        const record = text === null ? undefined : decodeRecord(text, schema);
-        if (record === undefined) unreadableKeys.add(key);
-        else records[key.slice(keyPrefix.length)] = record;
+      for (let index = 0; index < keys.length; index += READ_BATCH_SIZE) {
+        for (const [key, text] of await readEntries(keys.slice(index, index + READ_BATCH_SIZE))) {
+          const record = text === null ? undefined : decodeRecord(text, schema);
+          if (record === undefined) unreadableKeys.add(key);
+          else records[key.slice(keyPrefix.length)] = record;
+        }
       }
       const writtenRecords = storedRecordsByCollection.get(collectionName);
       storedRecordsByCollection.set(collectionName, { ...records, ...writtenRecords });

@@ -104,6 +104,17 @@ it('loads the other records when one row fails the batch read', async () => {
   expect(selectCustomTones(store.getState())).toEqual([createTone('good')]);
 });
 
+it('loads a large collection completely, in batches of at most 200 keys', async () => {
+  const ids = Array.from({ length: 450 }, (_, index) => `tone-${index}`);
+  const storage = createMemoryStorage(
+    Object.fromEntries(ids.map((id) => [`antinode/customTones/${id}`, encode(createTone(id))])),
+  );
+  const multiGet = jest.spyOn(storage, 'multiGet');
+  const { store } = await startTestStore(createFakeServices({ storage }));
+  expect(selectCustomTones(store.getState())).toHaveLength(450);
+  expect(multiGet.mock.calls.map(([keys]) => keys.length)).toEqual([200, 200, 50]);
+});
+
 describe('a failed write', () => {
   async function startWithFailedWrite() {
     const { store, services } = await startTestStore();
