@@ -84,7 +84,8 @@ defineScreenshots('feed states', async ({ page, t, capture }) => {
 });
 
 defineScreenshots('compose', async ({ page, t, capture }) => {
-  await openSignedIn(page, '/compose', SAMPLE_LOGINS.member, { controls });
+  await openSignedIn(page, '/community', SAMPLE_LOGINS.member, { controls });
+  await getButton(page, t('compose.title')).click();
   await capture('compose-empty');
 
   await getButton(page, t('compose.attachTone')).click();
@@ -145,4 +146,43 @@ defineScreenshots('admin', async ({ page, t, capture }) => {
   await answerDialog(page, t('admin.suspend.action'));
   await getButton(page, t('members.suspended.title')).click();
   await capture('admin-suspended-members');
+});
+
+defineScreenshots('feed problems', async ({ page, t, capture }) => {
+  await openSignedIn(page, '/community', SAMPLE_LOGINS.member, { controls });
+  await page.getByTestId('post').first().waitFor();
+  await setControl(page, 'network', 'refusing');
+  await page.getByTestId('feed').evaluate((feed) => (feed.scrollTop = 1150));
+  await capture('community-long-post');
+  await page.getByTestId('feed').evaluate((feed) => (feed.scrollTop = feed.scrollHeight));
+  await page.getByText(t('community.paging.failed')).scrollIntoViewIfNeeded();
+  await capture('community-next-page-failed');
+
+  await page.reload();
+  await page.getByText(t('api.unexpected')).waitFor();
+  await capture('community-refresh-failed');
+});
+
+defineScreenshots('suspended member', async ({ page, t, capture }) => {
+  const [member, admin] = [await signUp(server), await signUp(server, 'admin')];
+  await admin.api.suspendMember(member.profile.uid);
+  await openSignedIn(page, '/community', member);
+  await page.getByText(t('api.accountSuspended')).waitFor();
+  await capture('community-suspended');
+
+  await page.goto('/sign-in');
+  await page.getByText(t('signIn.alreadySignedIn')).waitFor();
+  await capture('sign-in-already-signed-in');
+});
+
+defineScreenshots('admin without activity', async ({ page, t, capture }) => {
+  await page.route(`${API_URL}/admin/*`, async (route) => {
+    const json = await (await route.fetch()).json();
+    const emptyDays = json.postsPerDay?.map(({ day }) => ({ day, count: 0 }));
+    const emptyKpis = { postsPerDay: emptyDays, dailyActiveUsers: emptyDays, mostSharedTones: [] };
+    await route.fulfill({ json: { ...json, ...emptyKpis, reportedPostCount: 0, posts: [] } });
+  });
+  await openSignedIn(page, '/admin', await signUp(server, 'admin'));
+  await page.getByText(t('admin.noReportedPosts')).waitFor();
+  await capture('admin-empty');
 });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { SIGN_IN_CODE_LENGTH } from '@/src/api/inputRules';
+import { useAnnouncement } from '@/src/hooks/useAnnouncement';
 import { palette, radius, spacing } from '@/src/theme';
 
 import { AppText } from '../ui/AppText';
@@ -18,6 +19,7 @@ interface CodeFieldProps {
 export function CodeField({ code, errorMessage, onChangeText }: CodeFieldProps): ReactElement {
   const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(errorMessage);
   return (
     <View style={styles.field}>
       <View>
@@ -53,7 +55,7 @@ export function CodeField({ code, errorMessage, onChangeText }: CodeFieldProps):
         />
       </View>
       {errorMessage !== null && (
-        <AppText role="alert" aria-live="polite" variant="caption" color="error" isCentered>
+        <AppText role="alert" variant="caption" color="error" isCentered>
           {errorMessage}
         </AppText>
       )}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/src/hooks/useAnnouncement';
 import { MIN_TOUCH_SIZE, palette, radius, spacing } from '@/src/theme';
 
 import { AppText } from '../ui/AppText';
@@ -18,8 +19,9 @@ interface NewPostsPillProps {
 export function NewPostsPill({ count, isBusy, onPress }: NewPostsPillProps): ReactElement {
   const { t } = useTranslation();
   const label = t('community.newPosts', { count });
+  useAnnouncement(label);
   return (
-    <Touchable aria-label={label} aria-live="polite" onPress={onPress} style={styles.target}>
+    <Touchable aria-label={label} onPress={onPress} style={styles.target}>
       <View style={styles.pill}>
         {isBusy ? (
           <ActivityIndicator size="small" color={palette.onAccent} />

@@ -23,7 +23,7 @@ export function PagingFooter({
   return (
     <View style={styles.footer}>
       {status === 'loading' && (
-        <ActivityIndicator aria-label={t('common.loading')} color={palette.accent} />
+        <ActivityIndicator accessibilityLabel={t('common.loading')} color={palette.accent} />
       )}
       {status === 'idle' && (
         <Button variant="plain" label={t('community.paging.more')} onPress={loadNextPage} />

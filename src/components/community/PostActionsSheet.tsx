@@ -31,7 +31,7 @@ function ActionList({ post, profile }: ActionListProps): ReactElement {
   const isOwnPost = post.authorUid === profile.uid;
 
   if (isPending) {
-    return <ActivityIndicator aria-label={t('common.loading')} color={palette.accent} />;
+    return <ActivityIndicator accessibilityLabel={t('common.loading')} color={palette.accent} />;
   }
   return (
     <ListGroup>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { isValidPostText, MAX_POST_LENGTH, measureTextLength } from '@/src/api/inputRules';
 import type { Publishing } from '@/src/hooks/community/usePublishing';
+import { useAnnouncement } from '@/src/hooks/useAnnouncement';
 import { useFormatters } from '@/src/hooks/useFormatters';
 import { useAppSelector } from '@/src/hooks/useStore';
 import { selectProfile } from '@/src/store/community/accountSlice';
@@ -41,6 +42,7 @@ export function PublishBar({ isPending, failureMessage, publish }: Publishing): 
   const { text } = useAppSelector(selectDraft);
   const profile = useAppSelector(selectProfile);
   const isOffline = useAppSelector(selectIsOffline);
+  useAnnouncement(failureMessage);
 
   function renderNotice(): ReactElement | null {
     if (profile === null) return null;
