@@ -1,8 +1,9 @@
 import { useEffect } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/src/hooks/useAnnouncement';
 import { useIsScreenActive } from '@/src/hooks/useIsScreenActive';
 import { useAppDispatch, useAppSelector } from '@/src/hooks/useStore';
 import {
@@ -23,9 +24,7 @@ export function HeadphonePrompt({ isInset = true }: { isInset?: boolean }): Reac
   const isVisible = useAppSelector(selectIsHeadphonePromptVisible) && isScreenActive;
   const title = t('playback.headphones.title');
 
-  useEffect(() => {
-    if (isVisible) AccessibilityInfo.announceForAccessibility(title);
-  }, [isVisible, title]);
+  useAnnouncement(isVisible ? title : null);
 
   useEffect(() => {
     if (!isScreenActive) return;

@@ -1,13 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { MAX_FONT_SCALE, typography } from '@/src/theme';
 import type { PaletteColor } from '@/src/theme';
 
 import { AppText } from '../ui/AppText';
 
 /** A box that holds any label; the text is aligned inside it. */
 const BOX_WIDTH = 100;
-const BOX_HEIGHT = 20;
+/** Android scales a label's line height to 200%, beyond the limit of its font size. */
+const BOX_HEIGHT = MAX_FONT_SCALE * typography.axis.lineHeight;
 const ALIGNMENTS = {
   start: { offset: 0, alignItems: 'flex-start' },
   center: { offset: BOX_WIDTH / 2, alignItems: 'center' },

@@ -18,9 +18,12 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactElement {
+  const maxFontScale = MAX_FONT_SCALE_BY_VARIANT[variant] ?? MAX_FONT_SCALE;
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE_BY_VARIANT[variant] ?? MAX_FONT_SCALE}
+      // Android applies `maxFontSizeMultiplier` to the font size, but not to the line height.
+      allowFontScaling={maxFontScale > 1}
+      maxFontSizeMultiplier={maxFontScale}
       {...textProps}
       style={[
         typography[variant],

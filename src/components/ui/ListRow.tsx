@@ -70,8 +70,9 @@ export function SwitchRow({ icon, label, value, onChange }: SwitchRowProps): Rea
       <View aria-hidden style={styles.text}>
         <AppText style={styles.shrinkable}>{label}</AppText>
       </View>
+      {/* Switch passes `aria-label` to the native view unconverted, which ignores it. */}
       <Switch
-        aria-label={label}
+        accessibilityLabel={label}
         value={value}
         onValueChange={onChange}
         thumbColor={palette.text}

@@ -5,7 +5,7 @@ import type { NoteName } from '@/src/hooks/useNoteNames';
 import { fontFamily } from '@/src/theme';
 import type { PaletteColor } from '@/src/theme';
 
-import { AppText } from './AppText';
+import { FittedValue } from './FittedValue';
 
 interface NoteTextProps {
   note: NoteName;
@@ -15,17 +15,11 @@ interface NoteTextProps {
 /** A monospaced note name on one line. Its sign is set in Inter, since JetBrains Mono lacks it. */
 export function NoteText({ note, color }: NoteTextProps): ReactElement {
   return (
-    <AppText
-      variant="value"
-      color={color}
-      numberOfLines={1}
-      adjustsFontSizeToFit
-      style={note.text.length > 3 && styles.compact}
-    >
+    <FittedValue color={color} style={note.text.length > 3 && styles.compact}>
       {note.natural}
       <Text style={styles.sign}>{note.accidentalSign}</Text>
       {note.octave}
-    </AppText>
+    </FittedValue>
   );
 }
 

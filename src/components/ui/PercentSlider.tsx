@@ -1,12 +1,15 @@
 import Slider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
+import type { ViewProps } from 'react-native';
 
 import { useFormatters } from '@/src/hooks/useFormatters';
 import { MIN_TOUCH_SIZE, palette, spacing } from '@/src/theme';
 import type { PaletteColor } from '@/src/theme';
 
 import { AppText } from './AppText';
+
+const VOICEOVER_STEP_PERCENT = 5;
 
 interface PercentSliderProps {
   label: string;
@@ -28,6 +31,20 @@ export function PercentSlider({
 }: PercentSliderProps): ReactElement {
   const { formatPercent } = useFormatters();
   const percent = Math.round(value * 100);
+
+  // On iOS the library's view hides its UISlider from VoiceOver and cannot be adjusted itself.
+  // An accessible parent takes over its label and supplies the value and the actions.
+  const voiceOverProps: ViewProps = {
+    accessible: true,
+    accessibilityRole: 'adjustable',
+    'aria-valuetext': formatPercent(value),
+    accessibilityActions: [{ name: 'increment' }, { name: 'decrement' }],
+    onAccessibilityAction({ nativeEvent: { actionName } }) {
+      const step = actionName === 'increment' ? VOICEOVER_STEP_PERCENT : -VOICEOVER_STEP_PERCENT;
+      onChange(Math.min(100, Math.max(0, percent + step)) / 100);
+    },
+  };
+
   return (
     <View>
       <View aria-hidden style={styles.header}>
@@ -48,19 +65,21 @@ export function PercentSlider({
           {formatPercent(value)}
         </AppText>
       </View>
-      <Slider
-        accessibilityLabel={label}
-        minimumValue={0}
-        maximumValue={100}
-        step={1}
-        tapToSeek
-        value={percent}
-        onValueChange={(newPercent) => onChange(Math.round(newPercent) / 100)}
-        minimumTrackTintColor={palette.accent}
-        maximumTrackTintColor={palette.selected}
-        thumbTintColor={palette.accent}
-        style={styles.slider}
-      />
+      <View {...(Platform.OS === 'ios' && voiceOverProps)}>
+        <Slider
+          accessibilityLabel={label}
+          minimumValue={0}
+          maximumValue={100}
+          step={1}
+          tapToSeek
+          value={percent}
+          onValueChange={(newPercent) => onChange(Math.round(newPercent) / 100)}
+          minimumTrackTintColor={palette.accent}
+          maximumTrackTintColor={palette.selected}
+          thumbTintColor={palette.accent}
+          style={styles.slider}
+        />
+      </View>
     </View>
   );
 }

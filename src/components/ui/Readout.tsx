@@ -5,6 +5,7 @@ import { palette, spacing } from '@/src/theme';
 import type { PaletteColor } from '@/src/theme';
 
 import { AppText } from './AppText';
+import { FittedValue } from './FittedValue';
 
 interface ReadoutProps {
   label: string;
@@ -16,9 +17,9 @@ interface ReadoutProps {
 export function Readout({ label, value, color = 'text' }: ReadoutProps): ReactElement {
   return (
     <View accessible aria-label={`${label}: ${value}`} style={styles.readout}>
-      <AppText variant="value" color={color} numberOfLines={1} adjustsFontSizeToFit isCentered>
+      <FittedValue color={color} isCentered>
         {value}
-      </AppText>
+      </FittedValue>
       <AppText variant="label" color="muted" isCentered>
         {label}
       </AppText>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '@/src/hooks/useFormatters';
 import { useRepeatingPress } from '@/src/hooks/useRepeatingPress';
@@ -29,6 +29,7 @@ export function Stepper({ label, unit, value, min, max, onChange }: StepperProps
     if (value + step < min || value + step > max) return;
     haptics.playPattern('selection');
     onChange(value + step);
+    AccessibilityInfo.announceForAccessibility(`${formatNumber(value + step)} ${unit}`);
   }
 
   const decreaseHandlers = useRepeatingPress(() => changeValue(-1));
@@ -45,7 +46,7 @@ export function Stepper({ label, unit, value, min, max, onChange }: StepperProps
         style={styles.button}
         {...decreaseHandlers}
       />
-      <View accessible aria-live="polite" aria-label={`${label}: ${formatNumber(value)} ${unit}`}>
+      <View accessible aria-label={`${label}: ${formatNumber(value)} ${unit}`}>
         <AppText variant="readout" isCentered>
           {formatNumber(value)}
         </AppText>

@@ -3,6 +3,7 @@ import type { ReactElement, Ref } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import type { TextInputProps } from 'react-native';
 
+import { useAnnouncement } from '@/src/hooks/useAnnouncement';
 import { BUTTON_HEIGHT, MAX_FONT_SCALE, palette, radius, spacing, typography } from '@/src/theme';
 
 import { AppText } from './AppText';
@@ -27,6 +28,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const hasError = error !== undefined;
   const message = error ?? hint;
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <AppText aria-hidden variant="label" color="secondary">
@@ -58,7 +60,6 @@ export function TextField({
       {message !== undefined && (
         <AppText
           role={hasError ? 'alert' : undefined}
-          aria-live="polite"
           variant="caption"
           color={hasError ? 'error' : 'muted'}
         >
