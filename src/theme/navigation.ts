@@ -17,6 +17,8 @@ export const NAVIGATION_THEME: typeof DarkTheme = {
 };
 
 export const STACK_SCREEN_OPTIONS: NativeStackNavigationOptions = {
+  // On iOS 26 the back swipe starts anywhere by default, which takes drags from sliders and plots.
+  fullScreenGestureEnabled: false,
   headerTintColor: palette.accent,
   headerShadowVisible: false,
   headerBackButtonDisplayMode: 'minimal',

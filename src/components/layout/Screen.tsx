@@ -1,4 +1,5 @@
-import { Stack } from 'expo-router';
+import { Stack, useIsFocused } from 'expo-router';
+import { useHeaderHeight } from 'expo-router/react-navigation';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -39,6 +40,10 @@ export function Screen({
   children,
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
+  // Every mounted screen receives keyboard events, and one behind a sheet must keep its layout.
+  const isFocused = useIsFocused();
+  // `automaticOffset` measures on layout, when a pushed screen may not be in the window yet.
+  const headerHeight = useHeaderHeight();
   return (
     <View style={[styles.screen, { paddingBottom: insets.bottom }]}>
       <Stack.Screen
@@ -48,7 +53,12 @@ export function Screen({
           headerRight: headerRight === undefined ? undefined : () => headerRight,
         }}
       />
-      <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.fill}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={headerHeight}
+        enabled={isFocused}
+        style={styles.fill}
+      >
         <UnsavedChangesNotice />
         <View style={styles.fill}>
           {layout === 'fixed' ? (

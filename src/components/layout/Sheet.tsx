@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -28,6 +28,8 @@ export function Sheet({ title, children }: SheetProps): ReactElement {
 
   // The sheet takes its content's height, so the content needs a limit at which it scrolls.
   const maxHeight = windowHeight - insets.top - keyboardHeight - RESERVED_HEIGHT;
+  // iOS adds the bottom inset to the sheet's height. Android's sheet extends under the system bar.
+  const paddingBottom = spacing.xl + (Platform.OS === 'android' ? insets.bottom : 0);
 
   return (
     <View collapsable={false} style={styles.sheet}>
@@ -43,10 +45,7 @@ export function Sheet({ title, children }: SheetProps): ReactElement {
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
           style={{ maxHeight }}
-          contentContainerStyle={[
-            styles.content,
-            { paddingBottom: Math.max(insets.bottom, spacing.xl) },
-          ]}
+          contentContainerStyle={[styles.content, { paddingBottom }]}
         >
           {children}
         </ScrollView>

@@ -1,6 +1,7 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSharedValue } from 'react-native-reanimated';
 
 import type { SpectrumReading } from '@/src/dsp/spectrum/bandAnalyzer';
@@ -20,6 +21,9 @@ import { SkeletonRows } from '../ui/SkeletonRows';
 import { StatusView } from '../ui/StatusView';
 
 import { SnapshotFields } from './SnapshotFields';
+
+/** Keeps the caret clear of the now-playing bar, which stays above the keyboard. */
+const CARET_BOTTOM_OFFSET = 96;
 
 function FrozenSpectrum({ reading }: { reading: SpectrumReading }): ReactElement {
   const bars = useSharedValue({
@@ -70,6 +74,7 @@ export function SnapshotScreen(): ReactElement {
   return (
     <Screen
       title={t('snapshots.defaultLabel')}
+      layout="fixed"
       headerRight={
         <IconButton
           icon="trash-can-outline"
@@ -78,10 +83,17 @@ export function SnapshotScreen(): ReactElement {
         />
       }
     >
-      <FrozenSpectrum key={id} reading={snapshot} />
-      <SnapshotFields snapshot={snapshot} />
-      <SectionBand title={t('snapshots.bands')} />
-      <BandTable bandsDb={snapshot.bandsDb} bandsPct={snapshot.bandsPct} />
+      {/* The fields lie where the keyboard appears, and a plain ScrollView stays put on iOS. */}
+      <KeyboardAwareScrollView
+        bottomOffset={CARET_BOTTOM_OFFSET}
+        keyboardDismissMode="interactive"
+        keyboardShouldPersistTaps="handled"
+      >
+        <FrozenSpectrum key={id} reading={snapshot} />
+        <SnapshotFields snapshot={snapshot} />
+        <SectionBand title={t('snapshots.bands')} />
+        <BandTable bandsDb={snapshot.bandsDb} bandsPct={snapshot.bandsPct} />
+      </KeyboardAwareScrollView>
     </Screen>
   );
 }

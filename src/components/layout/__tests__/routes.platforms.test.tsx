@@ -1,6 +1,6 @@
+import { screen } from '@testing-library/react-native';
 import { readdirSync } from 'node:fs';
 
-import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '@/testing/renderApp';
 
