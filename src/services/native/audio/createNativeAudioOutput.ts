@@ -33,14 +33,19 @@ export function createNativeAudioOutput(): AudioOutput {
   // Each context creates a worklet runtime, so one is kept for as long as it works.
   let context: AudioContext | null = null;
 
+  async function discardContext(): Promise<void> {
+    const discardedContext = context;
+    context = null;
+    await discardedContext?.close();
+  }
+
   async function resumeContext(): Promise<AudioContext> {
     const currentContext = (context ??= new AudioContext({ sampleRate: OUTPUT_SAMPLE_RATE }));
     try {
       await currentContext.resume();
       return currentContext;
     } catch (error) {
-      context = null;
-      await currentContext.close();
+      await discardContext();
       throw error;
     }
   }
@@ -59,7 +64,10 @@ export function createNativeAudioOutput(): AudioOutput {
       }),
     close: () =>
       enqueueTask(async () => {
-        await context?.suspend();
+        // An interrupted iOS context reports 'suspended' and ignores `suspend`. It would stay
+        // attached to the shared engine, which could then not stop with the microphone.
+        if (context?.state === 'suspended') await discardContext();
+        else await context?.suspend();
         await leaveAudioSession('playback');
       }),
     subscribeToInterruptions(listener) {

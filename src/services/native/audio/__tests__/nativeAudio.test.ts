@@ -38,6 +38,16 @@ describe('output', () => {
     expect(AudioContext).toHaveBeenCalledTimes(2);
   });
 
+  it('closes a context that an interruption has stopped', async () => {
+    const { output, context } = createServices();
+    await output.open();
+    context.state = 'suspended';
+
+    await output.close();
+
+    expect(context.close).toHaveBeenCalledTimes(1);
+  });
+
   it('holds Android audio focus only while open', async () => {
     const { output, AudioManager } = createServices('android');
 
