@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { readdirSync } from 'node:fs';
 
-
 import { renderApp } from '@/testing/renderApp';
 
 const CONTROL_ROLES = ['button', 'radio', 'link', 'switch', 'checkbox', 'adjustable', 'slider'];
