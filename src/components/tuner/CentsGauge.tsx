@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { Accidental } from '@/src/dsp/notes';
 import type { Tuner } from '@/src/hooks/tuner/useTuner';
@@ -23,8 +23,10 @@ export function CentsGauge({
   accidental,
   idleStatus,
 }: CentsGaugeProps): ReactElement {
+  // With large text the screen scrolls anyway, and the status under the note needs the height.
+  const minHeight = useWindowDimensions().fontScale > 1 ? 240 : 176;
   return (
-    <PlotArea minHeight={176} style={styles.area}>
+    <PlotArea minHeight={minHeight} style={styles.area}>
       {(size) => {
         const geometry = computeGaugeGeometry(size);
         return (
