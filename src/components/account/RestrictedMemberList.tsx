@@ -68,11 +68,17 @@ export function RestrictedMemberList({ restriction }: { restriction: Restriction
 const styles = StyleSheet.create({
   list: { padding: SCREEN_PADDING },
   description: { paddingBottom: spacing.lg },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginBottom: spacing.sm },
-  name: { flex: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginBottom: spacing.sm,
+  },
+  name: { flexGrow: 1, flexBasis: '30%' },
   button: {
     minHeight: MIN_TOUCH_SIZE,
-    maxWidth: '45%',
+    marginLeft: 'auto',
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,
   },

@@ -16,7 +16,7 @@ import { EmailStep } from './EmailStep';
 import { NameStep } from './NameStep';
 import { SignInStep } from './SignInStep';
 
-/** A modal over whatever the user was doing, to which it returns. */
+/** Opens over whatever the user was doing, to which it returns. */
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
   const goBack = useGoBack();
