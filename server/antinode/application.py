@@ -8,6 +8,7 @@ from starlette.middleware.cors import CORSMiddleware
 
 from antinode.api import create_api
 from antinode.body_limit import MAX_BODY_BYTES, JsonBodyLimitMiddleware
+from antinode.cache_control import NoStoreMiddleware
 from antinode.config import Settings
 from antinode.error_handlers import register_error_handlers
 from antinode.live.broadcaster import Broadcaster
@@ -29,6 +30,7 @@ def create_app(settings: Settings) -> FastAPI:
     app.state.settings = settings
     register_error_handlers(app)
     app.add_middleware(JsonBodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(
         CORSMiddleware,
         allow_origins=settings.cors_origins,

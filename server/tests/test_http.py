@@ -104,3 +104,9 @@ async def test_preflight_succeeds_only_for_allowed_origin(api, origin, expected_
     response = await api.request("OPTIONS", "/account", headers=headers)
 
     assert response.status_code == expected_status
+
+
+async def test_response_forbids_caching(api, member):
+    response = await api.get("/account", member)
+
+    assert response.headers["Cache-Control"] == "no-store"
