@@ -50,6 +50,14 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-explicit-any': 'error',
+      'no-restricted-properties': [
+        'error',
+        {
+          object: 'router',
+          property: 'push',
+          message: 'Use navigate: a double tap would push twice.',
+        },
+      ],
       'import/no-restricted-paths': [
         'error',
         {

@@ -37,9 +37,3 @@ export const SHEET_SCREEN_OPTIONS: NativeStackNavigationOptions = {
   sheetGrabberVisible: true,
   contentStyle: { backgroundColor: palette.sheet },
 };
-
-export const MODAL_SCREEN_OPTIONS: NativeStackNavigationOptions = {
-  ...STACK_SCREEN_OPTIONS,
-  presentation: 'fullScreenModal',
-  headerBackVisible: false,
-};

@@ -27,7 +27,7 @@ export function SaveAsToneButton({
     const { frequencyHz } = readouts.getValue();
     if (frequencyHz === null) return;
     const hz = Math.min(MAX_FREQUENCY_HZ, Math.max(MIN_FREQUENCY_HZ, frequencyHz)).toFixed(1);
-    router.push({ pathname: '/save-tone', params: { hz, waveform: 'sine' } });
+    router.navigate({ pathname: '/save-tone', params: { hz, waveform: 'sine' } });
   }
 
   return (

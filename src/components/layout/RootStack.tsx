@@ -3,7 +3,6 @@ import type { NativeStackNavigationOptions } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import {
-  MODAL_SCREEN_OPTIONS,
   NAVIGATION_THEME,
   SHEET_SCREEN_OPTIONS,
   STACK_SCREEN_OPTIONS,
@@ -13,7 +12,6 @@ import {
 function getScreenOptions(routeName: string): NativeStackNavigationOptions {
   if (routeName.startsWith('(tabs)')) return { headerShown: false };
   if (routeName.startsWith('(sheets)')) return SHEET_SCREEN_OPTIONS;
-  if (routeName.startsWith('(modals)')) return { ...MODAL_SCREEN_OPTIONS, title: '' };
   return { ...STACK_SCREEN_OPTIONS, title: '' };
 }
 

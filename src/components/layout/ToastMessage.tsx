@@ -12,7 +12,7 @@ import { Notice } from '../ui/Notice';
 
 const DURATION_MS = { success: 2500, error: 6000 };
 
-/** Shows the current toast on the focused screen. A native modal would cover a root-level one. */
+/** Shows the current toast on the focused screen. It sits above that screen's footer and tab bar. */
 export function ToastMessage(): ReactElement | null {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();

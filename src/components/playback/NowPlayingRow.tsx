@@ -1,4 +1,4 @@
-import { useRouter, useSegments } from 'expo-router';
+import { useRouter } from 'expo-router';
 import type { Href } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -33,13 +33,11 @@ export function NowPlayingRow({
   children,
 }: NowPlayingRowProps): ReactElement {
   const router = useRouter();
-  const isInModal = useSegments()[0] === '(modals)';
 
   function handlePress(): void {
     // Navigating to a tab from a pushed screen would push a second copy of the tabs.
-    // On iOS a screen that is pushed over a modal becomes a modal with no back button.
-    if ((TAB_ROUTES.includes(href) || isInModal) && router.canDismiss()) router.dismissAll();
-    router.navigate(href);
+    if (TAB_ROUTES.includes(href) && router.canDismiss()) router.dismissTo(href);
+    else router.navigate(href);
   }
 
   return (

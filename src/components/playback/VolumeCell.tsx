@@ -17,7 +17,7 @@ export function VolumeCell(): ReactElement {
     <ParameterCell
       label={t('playback.volume')}
       value={formatPercent(volume)}
-      onPress={() => router.push('/volume')}
+      onPress={() => router.navigate('/volume')}
     />
   );
 }

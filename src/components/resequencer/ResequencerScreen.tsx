@@ -58,7 +58,7 @@ export function ResequencerScreen(): ReactElement {
         <IconButton
           icon="information-outline"
           label={t('resequencer.about.title')}
-          onPress={() => router.push('/resequencer-about')}
+          onPress={() => router.navigate('/resequencer-about')}
         />
       }
       session={session}
@@ -96,7 +96,7 @@ export function ResequencerScreen(): ReactElement {
               ? t('resequencer.personal.add')
               : formatCompactNumber(personalHz)
           }
-          onPress={() => router.push('/personal-frequency')}
+          onPress={() => router.navigate('/personal-frequency')}
         />
         <ToolLengthCell kind="resequencer" />
         <VolumeCell />

@@ -11,7 +11,7 @@ import { SegmentedPicker } from '../ui/SegmentedPicker';
 import { Stepper } from '../ui/Stepper';
 
 /** They span the range, so that any length is a few steps from one of them. */
-const SHORTCUTS_MIN = [5, 20, 45, 60, 120, 180];
+const SHORTCUTS_MIN = [5, 15, 30, 60, 120, 180];
 
 /** The `kind` parameter names the tool whose length is set. It defaults to the timer. */
 export function SessionLengthSheet(): ReactElement {

@@ -31,7 +31,10 @@ export function SessionSummary({ session }: { session: CurrentSession }): ReactE
   const soundDescription = useSoundDescriber()(session.sound);
 
   function handleJournalPress(): void {
-    router.push({ pathname: '/journal-entry', params: { sessionId, ...(toneId && { toneId }) } });
+    router.navigate({
+      pathname: '/journal-entry',
+      params: { sessionId, ...(toneId && { toneId }) },
+    });
     dispatch(dismissSessionSummary());
   }
 

@@ -21,22 +21,22 @@ export function TimerParameters({ isStarted }: { isStarted: boolean }): ReactEle
         label={t('session.length')}
         value={formatOptionalDuration(t, durationSec)}
         isDisabled={isStarted}
-        onPress={() => router.push('/session-length')}
+        onPress={() => router.navigate('/session-length')}
       />
       <ParameterCell
         label={t('session.sound')}
         value={soundDescription?.shortName ?? t('session.silence')}
-        onPress={() => router.push('/session-sound')}
+        onPress={() => router.navigate('/session-sound')}
       />
       <ParameterCell
         label={t('session.bell.label')}
         value={formatOptionalDuration(t, bellIntervalMin * 60)}
-        onPress={() => router.push('/session-bell')}
+        onPress={() => router.navigate('/session-bell')}
       />
       <ParameterCell
         label={t('session.fade.label')}
         value={formatOptionalDuration(t, fadeOutSec)}
-        onPress={() => router.push('/session-fade')}
+        onPress={() => router.navigate('/session-fade')}
       />
     </ParameterRow>
   );

@@ -39,7 +39,7 @@ export function ToolLengthCell({ kind }: { kind: SoundToolKind }): ReactElement 
     <ParameterCell
       label={t('session.length')}
       value={t('session.minutes', { value: lengthMin })}
-      onPress={() => router.push({ pathname: '/session-length', params: { kind } })}
+      onPress={() => router.navigate({ pathname: '/session-length', params: { kind } })}
     />
   );
 }

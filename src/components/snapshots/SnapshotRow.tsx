@@ -45,7 +45,7 @@ export function SnapshotRow({ snapshot }: { snapshot: Snapshot }): ReactElement 
   }
 
   function handlePress(): void {
-    if (!isSwipingRef.current) router.push({ pathname: '/snapshots/[id]', params: { id } });
+    if (!isSwipingRef.current) router.navigate({ pathname: '/snapshots/[id]', params: { id } });
   }
 
   return (

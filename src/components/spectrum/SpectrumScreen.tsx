@@ -27,7 +27,7 @@ export function SpectrumScreen(): ReactElement {
         <IconButton
           icon="bookmark-multiple-outline"
           label={t('snapshots.title')}
-          onPress={() => router.push('/snapshots')}
+          onPress={() => router.navigate('/snapshots')}
         />
       }
       footer={

@@ -31,26 +31,26 @@ export function TunerParameters({ setup, progress }: TunerParametersProps): Reac
         <ParameterCell
           label={t('tuner.strings')}
           value={formatNumber(stringNoteNumbers.length)}
-          onPress={() => router.push('/bass-strings')}
+          onPress={() => router.navigate('/bass-strings')}
         />
       )}
       {tuningId !== null && (
         <ParameterCell
           label={t('tuner.tuning')}
           value={t(`tuner.tunings.${tuningId}`)}
-          onPress={() => router.push('/tuning')}
+          onPress={() => router.navigate('/tuning')}
         />
       )}
       <ParameterCell
         label={getNoteName(A4_NOTE_NUMBER).text}
         value={formatNumber(setup.a4Hz)}
-        onPress={() => router.push('/reference-pitch')}
+        onPress={() => router.navigate('/reference-pitch')}
       />
       {mode === 'chromatic' ? (
         <ParameterCell
           label={t('tuner.noteNames')}
           value={t(`tuner.noteNamings.${noteNaming}`)}
-          onPress={() => router.push('/note-names')}
+          onPress={() => router.navigate('/note-names')}
         />
       ) : (
         <ParameterCell

@@ -79,8 +79,7 @@ it('shows the high-pitch notice while a repellent favorite plays', async () => {
 
 it('translates the tool titles after the language switch', async () => {
   await renderApp('/');
-  // The Settings tab, which is mounted after Home, has a row of the same name.
-  fireEvent.press(screen.getAllByRole('button', { name: 'Language: English' })[0]);
+  fireEvent.press(screen.getByRole('button', { name: 'Change language: English' }));
   await advanceTime();
   fireEvent.press(screen.getByRole('radio', { name: /Kiswahili/ }));
   await advanceTime();

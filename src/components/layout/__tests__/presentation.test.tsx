@@ -1,9 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
-import { router } from 'expo-router';
+import { screen } from '@testing-library/react-native';
 
-import { playSound } from '@/src/store/playback/playbackThunks';
 import { pressControl } from '@/testing/audio/pressControl';
-import { advanceTime, dispatchAction, renderApp } from '@/testing/renderApp';
+import { pressControlTwice } from '@/testing/pressControlTwice';
+import { renderApp } from '@/testing/renderApp';
 
 it('limits the back swipe to the edge of the screen', async () => {
   await renderApp('/generator');
@@ -11,17 +10,9 @@ it('limits the back swipe to the edge of the screen', async () => {
   expect(topScreen.props.fullScreenSwipeEnabled).toBe('false');
 });
 
-it('closes a modal before opening the screen of the sound that plays', async () => {
-  const { store } = await renderApp('/');
-  await dispatchAction(store, playSound({ kind: 'generator' }));
-  act(() => router.push('/sign-in'));
-  await advanceTime();
-
-  await pressControl('link', /Generator/);
-
-  const presentations = screen
-    .UNSAFE_getAllByType('RNSScreen')
-    .map(({ props }) => props.stackPresentation);
-  expect(presentations.filter((name) => /modal/i.test(name))).toEqual([]);
-  expect(screen.getByRole('adjustable', { name: 'Frequency' })).toBeOnTheScreen();
+it('closes only the sheet on a double tap of Close', async () => {
+  await renderApp('/tuner');
+  await pressControl('button', 'A4: 440');
+  await pressControlTwice('button', 'Close');
+  expect(screen.getByRole('radio', { name: 'Chromatic' })).toBeOnTheScreen();
 });
