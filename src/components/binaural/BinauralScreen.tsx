@@ -79,7 +79,7 @@ export function BinauralScreen(): ReactElement {
         <ParameterCell
           label={t('binaural.carrier')}
           value={formatFrequency(carrierHz)}
-          onPress={() => router.push('/binaural-carrier')}
+          onPress={() => router.navigate('/binaural-carrier')}
         />
         <ToolLengthCell kind="binaural" />
         <VolumeCell />
