@@ -50,12 +50,12 @@ export function BreathingOverview(): ReactElement {
         <ParameterCell
           label={t('breathing.pattern')}
           value={t(`breathing.patterns.${patternId}.name`)}
-          onPress={() => router.push('/breathing-pattern')}
+          onPress={() => router.navigate('/breathing-pattern')}
         />
         <ParameterCell
           label={t('breathing.cycles')}
           value={formatNumber(cycleCount)}
-          onPress={() => router.push('/breathing-cycles')}
+          onPress={() => router.navigate('/breathing-cycles')}
         />
       </ParameterRow>
     </>

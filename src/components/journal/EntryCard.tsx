@@ -55,7 +55,7 @@ export function EntryCard({ entry, isDraft, searchTerms }: EntryCardProps): Reac
       aria-label={[title, subtitle, moodText, toneName, sessionName, excerpt]
         .filter(Boolean)
         .join(', ')}
-      onPress={() => router.push({ pathname: '/journal-entry', params: { id } })}
+      onPress={() => router.navigate({ pathname: '/journal-entry', params: { id } })}
       style={[cardStyles.card, styles.card, isDraft && cardStyles.active]}
     >
       <View style={styles.header}>

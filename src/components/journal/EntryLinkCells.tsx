@@ -25,7 +25,7 @@ export function EntryLinkCells({
 
   function openSheet(pathname: '/journal-tone' | '/journal-session'): void {
     Keyboard.dismiss();
-    router.push({ pathname, params: { ...params, id } });
+    router.navigate({ pathname, params: { ...params, id } });
   }
 
   return (

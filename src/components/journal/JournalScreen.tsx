@@ -1,9 +1,9 @@
 import { useRouter } from 'expo-router';
-import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useJournalList } from '@/src/hooks/journal/useJournalList';
+import { useSearchQuery } from '@/src/hooks/journal/useSearchQuery';
 import { useAppSelector } from '@/src/hooks/useStore';
 import { selectIsJournalLoaded } from '@/src/store/journal/journalSlices';
 
@@ -17,7 +17,7 @@ import { SearchField } from './SearchField';
 
 function JournalContent({ onCreate }: { onCreate: () => void }): ReactElement {
   const { t } = useTranslation();
-  const [query, setQuery] = useState('');
+  const [query, setQuery] = useSearchQuery();
   const { items, searchTerms, isJournalEmpty } = useJournalList(query);
 
   if (isJournalEmpty) {
@@ -52,7 +52,7 @@ export function JournalScreen(): ReactElement {
   const isLoaded = useAppSelector(selectIsJournalLoaded);
 
   function handleCreate(): void {
-    router.push('/journal-entry');
+    router.navigate('/journal-entry');
   }
 
   return (

@@ -29,19 +29,19 @@ export function AppSettingsScreen(): ReactElement {
           icon="translate"
           label={t('settings.language')}
           value={LANGUAGE_NAMES[language]}
-          onPress={() => router.push('/language')}
+          onPress={() => router.navigate('/language')}
         />
         <ListRow
           icon="music-clef-treble"
           label={t('settings.a4')}
           value={formatFrequency(a4Hz)}
-          onPress={() => router.push('/reference-pitch')}
+          onPress={() => router.navigate('/reference-pitch')}
         />
         <ListRow
           icon="music-note"
           label={t('tuner.noteNames')}
           value={t(`tuner.noteNamings.${noteNaming}`)}
-          onPress={() => router.push('/note-names')}
+          onPress={() => router.navigate('/note-names')}
         />
       </ListGroup>
       <ListGroup title={t('settings.sound')} footnote={t('settings.maxVolume.footnote')}>
@@ -52,7 +52,7 @@ export function AppSettingsScreen(): ReactElement {
         <ListRow
           icon="shield-lock-outline"
           label={t('privacy.title')}
-          onPress={() => router.push('/privacy')}
+          onPress={() => router.navigate('/privacy')}
         />
         <ListRow
           icon="trash-can-outline"

@@ -47,7 +47,7 @@ export function PrivacyScreen(): ReactElement {
         <ListRow
           icon="text-box-outline"
           label={t('privacy.licenses')}
-          onPress={() => router.push('/licenses')}
+          onPress={() => router.navigate('/licenses')}
         />
       </ListGroup>
     </Screen>

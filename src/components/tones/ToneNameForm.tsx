@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -19,7 +19,8 @@ export function ToneNameForm({ initialName, onSubmit }: ToneNameFormProps): Reac
   const { t } = useTranslation();
   const [text, setText] = useState(initialName ?? '');
   const [errorCause, setErrorCause] = useState<'empty' | 'tooLong' | null>(null);
-  const [isSubmitted, setIsSubmitted] = useState(false);
+  // A ref, because two presses can arrive before the next render.
+  const isSubmittedRef = useRef(false);
 
   function handleChangeText(newText: string): void {
     setText(newText);
@@ -27,13 +28,13 @@ export function ToneNameForm({ initialName, onSubmit }: ToneNameFormProps): Reac
   }
 
   function handleSubmit(): void {
-    if (isSubmitted) return;
+    if (isSubmittedRef.current) return;
     const result = toneNameSchema.safeParse(text);
     if (!result.success) {
       setErrorCause(result.error.issues[0].code === 'too_big' ? 'tooLong' : 'empty');
       return;
     }
-    setIsSubmitted(true);
+    isSubmittedRef.current = true;
     onSubmit(result.data);
   }
 

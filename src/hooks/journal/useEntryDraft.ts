@@ -7,7 +7,7 @@ import { updateDraft } from '@/src/store/journal/journalThunks';
 
 import { useAppDispatch, useAppSelector } from '../useStore';
 
-import { useEntryParams } from './useEntryParams';
+import { useInitialLinks } from './useInitialLinks';
 
 export interface EntryDraft {
   /** The entry as it was when the caller mounted. Undefined for a new one. */
@@ -21,7 +21,7 @@ export interface EntryDraft {
 /** Edits the entry `id`. The journal must have loaded. */
 export function useEntryDraft(id: string): EntryDraft {
   const dispatch = useAppDispatch();
-  const links = useEntryParams();
+  const links = useInitialLinks();
   const entry = useAppSelector((state) => selectEntryById(state, id));
   const draft = useAppSelector((state) => selectDraftById(state, id));
   // Keeps a deleted entry's text on screen while the editor closes.

@@ -8,6 +8,7 @@ import { pressControl } from '@/testing/audio/pressControl';
 import { createFakeServices } from '@/testing/createFakeServices';
 import { createEntry, createSession } from '@/testing/createPracticeRecords';
 import { createMemoryStorage } from '@/testing/fakes/createMemoryStorage';
+import { pressControlTwice } from '@/testing/pressControlTwice';
 import { advanceTime, renderApp } from '@/testing/renderApp';
 
 const SESSION = createSession('2027-01-04', { id: 'session', toneId: 'solfeggio-528' });
@@ -66,6 +67,25 @@ describe('the list', () => {
     expect(getListedTitles()).toEqual(['Séance au gong']);
   });
 
+  it('clears a search that would hide a new entry', async () => {
+    await renderJournal();
+    await typeText('Search entries', 'gong');
+    await pressControl('button', 'New entry');
+    await typeText('Title', 'Morning');
+    await pressControl('button', 'Save');
+    expect(getListedTitles()).toContain('Morning');
+  });
+
+  it.each(['New entry', /^Evening bath/])(
+    'opens one editor on a double tap of %s',
+    async (name) => {
+      await renderJournal();
+      await pressControlTwice('button', name);
+      await goBack();
+      expect(getListedTitles()).toEqual(['Séance au gong', 'Evening bath']);
+    },
+  );
+
   it('offers a draft after the app was killed', async () => {
     const { services } = await renderJournal('/journal-entry');
     await typeText('Experience', 'Half a thought');
@@ -82,6 +102,14 @@ describe('links', () => {
     await typeText('Title', 'Linked');
     await pressControl('button', 'Save');
     expect(findEntry(store, 'Linked')).toMatchObject({ sessionId: 'session', toneId: 'mood-432' });
+  });
+
+  it('ignore a route parameter that names no record', async () => {
+    const { store } = await renderJournal('/journal-entry?sessionId=unknown&toneId=unknown');
+    await typeText('Title', 'Unlinked');
+    await pressControl('button', 'Save');
+    const { sessionId, toneId } = findEntry(store, 'Unlinked');
+    expect([sessionId, toneId]).toEqual([undefined, undefined]);
   });
 
   it('take the tone of a chosen session', async () => {

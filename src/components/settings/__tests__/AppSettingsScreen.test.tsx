@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { playSound } from '@/src/store/playback/playbackThunks';
 import { selectSettings, updateSettings } from '@/src/store/settings/settingsSlice';
+import { pressControlTwice } from '@/testing/pressControlTwice';
 import { advanceTime, dispatchAction, renderApp } from '@/testing/renderApp';
 
 async function press(role, name) {
@@ -20,6 +21,13 @@ it('translates the screen when a language is chosen', async () => {
   await press('button', 'Language: English');
   await press('radio', 'Kiswahili');
   expect(screen.getByRole('button', { name: 'Lugha: Kiswahili' })).toBeOnTheScreen();
+});
+
+it('opens one sheet on a double tap', async () => {
+  await renderApp('/settings');
+  await pressControlTwice('button', 'Language: English');
+  await press('button', 'Close');
+  expect(screen.queryByRole('radio', { name: 'Kiswahili' })).toBeNull();
 });
 
 it.each([

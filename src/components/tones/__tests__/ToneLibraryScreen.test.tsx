@@ -1,8 +1,9 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { selectDraft } from '@/src/store/community/draftSlice';
-import { saveCustomTone } from '@/src/store/tones/customTonesSlice';
+import { saveCustomTone, selectCustomTones } from '@/src/store/tones/customTonesSlice';
 import { createCustomTone } from '@/testing/createCustomTone';
+import { pressControlTwice } from '@/testing/pressControlTwice';
 import { advanceTime, dispatchAction, renderApp } from '@/testing/renderApp';
 
 async function pressControl(role, name) {
@@ -120,4 +121,11 @@ describe('a custom tone', () => {
     await renderApp('/edit-tone?id=unknown');
     expect(screen.getByText('This tone is no longer in your library.')).toBeOnTheScreen();
   });
+});
+
+it('saves one tone on a double tap of Save', async () => {
+  const { store } = await renderApp('/save-tone?hz=136.1');
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Big bowl');
+  await pressControlTwice('button', 'Save');
+  expect(selectCustomTones(store.getState())).toHaveLength(1);
 });
