@@ -76,3 +76,9 @@ body {
 .preview-dialog .destructive {
   color: #ff5555;
 }
+
+/* Phones keep a covered screen's layout. Without one, its FlashList would mount every row. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
