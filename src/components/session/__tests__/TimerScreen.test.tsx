@@ -102,11 +102,11 @@ it('offers a journal entry that is linked to the session and its tone', async ()
   act(() => store.dispatch(startSession({ kind: 'timer', durationSec: 60, sound })));
   const { id } = selectCurrentSession(store.getState());
   await jumpAhead(60);
-  const push = jest.spyOn(router, 'push').mockImplementationOnce(() => {});
+  const navigate = jest.spyOn(router, 'navigate').mockImplementationOnce(() => {});
 
   await pressControl('button', 'Write in your journal');
 
-  expect(push).toHaveBeenCalledWith({
+  expect(navigate).toHaveBeenCalledWith({
     pathname: '/journal-entry',
     params: { sessionId: id, toneId: 'mood-432' },
   });
