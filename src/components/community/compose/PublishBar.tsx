@@ -75,7 +75,7 @@ export function PublishBar({ isPending, failureMessage, publish }: Publishing): 
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
   counter: { minWidth: 96 },
-  button: { flex: 1 },
+  button: { flexGrow: 1, maxWidth: '100%' },
 });
