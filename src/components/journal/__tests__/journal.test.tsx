@@ -155,6 +155,16 @@ describe('leaving the editor', () => {
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Edited');
   });
 
+  it('keeps the draft when a screen above it returns to the feed', async () => {
+    const { store, services } = await openEntry();
+    await typeText('Title', 'Edited');
+    await pressControl('button', 'Share to community');
+    act(() => router.dismissTo('/community'));
+    await advanceTime();
+    expect(services.dialogs.requestConfirmation).not.toHaveBeenCalled();
+    expect(selectUnsavedDrafts(store.getState())).toMatchObject([{ title: 'Edited' }]);
+  });
+
   it('discards the draft if the user confirms', async () => {
     const { store } = await openEntry();
     await typeText('Title', 'Edited');
