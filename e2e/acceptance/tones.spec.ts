@@ -1,3 +1,5 @@
+import { createCustomTone } from '@/testing/createCustomTone';
+
 import { openApp } from '../support/app';
 import { recordOutputEnvelope } from '../support/outputEnvelope';
 import { expect, test } from '../support/test';
@@ -72,4 +74,10 @@ test('a held fine button repeats, and its frequency survives a reload', async ({
   await page.reload();
   await expect(readout).toHaveText(`${parseFloat(textAfterRelease)}.0 Hz`);
   expect(parseFloat(textAfterRelease)).toBeGreaterThan(444);
+});
+
+test('a tone name without spaces wraps inside the screen', async ({ page }) => {
+  const name = 'W'.repeat(40);
+  await openApp(page, '/tones', { records: { customTones: [createCustomTone({ name })] } });
+  await expect(page.getByText(name)).toBeInViewport({ ratio: 1 });
 });

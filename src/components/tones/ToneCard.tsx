@@ -84,5 +84,5 @@ const styles = StyleSheet.create({
   activePlayMark: { backgroundColor: palette.accent },
   text: { flex: 1, gap: 2 },
   title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
-  shrinkable: { flexShrink: 1 },
+  shrinkable: { flexShrink: 1, minWidth: 0 },
 });
