@@ -2,14 +2,17 @@ import type { ApiTransport } from './community';
 
 /** Returns a transport to the server at `apiUrl`, which is the value of EXPO_PUBLIC_API_URL. */
 export function createHttpTransport(apiUrl: string | undefined): ApiTransport {
-  if (!apiUrl || !/^https?:\/\//.test(apiUrl)) {
-    throw new Error(`EXPO_PUBLIC_API_URL must be an http or https URL, received ${apiUrl}`);
+  // Checked on use and not at launch, because the tools must work without a server.
+  function buildUrl(path: string): string {
+    if (!apiUrl || !/^https?:\/\//.test(apiUrl)) {
+      throw new Error(`EXPO_PUBLIC_API_URL must be an http or https URL, received ${apiUrl}`);
+    }
+    return apiUrl.replace(/\/+$/, '') + path;
   }
-  const baseUrl = apiUrl.replace(/\/+$/, '');
 
   return {
     async sendRequest({ method, path, token, body, signal }) {
-      const response = await fetch(baseUrl + path, {
+      const response = await fetch(buildUrl(path), {
         method,
         headers: {
           ...(token !== null && { Authorization: `Bearer ${token}` }),
@@ -23,7 +26,7 @@ export function createHttpTransport(apiUrl: string | undefined): ApiTransport {
     },
 
     openSocket(path, { onOpen, onMessage, onClose }) {
-      const socket = new WebSocket(baseUrl.replace(/^http/, 'ws') + path);
+      const socket = new WebSocket(buildUrl(path).replace(/^http/, 'ws'));
       socket.onopen = () => onOpen();
       socket.onmessage = (event) => onMessage(String(event.data));
       socket.onclose = (event) => onClose(event.code);
