@@ -29,11 +29,11 @@ export function ListRow({
     <>
       <Icon name={icon} size={20} color={isDestructive ? 'error' : 'accent'} />
       <View style={styles.text}>
-        <AppText color={isDestructive ? 'error' : 'text'} style={styles.shrinkable}>
+        <AppText color={isDestructive ? 'error' : 'text'} style={styles.wrappingText}>
           {label}
         </AppText>
         {value !== undefined && (
-          <AppText color="secondary" style={styles.shrinkable}>
+          <AppText color="secondary" style={styles.wrappingText}>
             {value}
           </AppText>
         )}
@@ -68,7 +68,7 @@ export function SwitchRow({ icon, label, value, onChange }: SwitchRowProps): Rea
     <View style={styles.row}>
       <Icon name={icon} size={20} color="accent" />
       <View aria-hidden style={styles.text}>
-        <AppText style={styles.shrinkable}>{label}</AppText>
+        <AppText style={styles.wrappingText}>{label}</AppText>
       </View>
       {/* Switch passes `aria-label` to the native view unconverted, which ignores it. */}
       <Switch
@@ -98,5 +98,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },
-  shrinkable: { flexShrink: 1 },
+  wrappingText: { maxWidth: '100%' },
 });

@@ -32,20 +32,22 @@ export function Notice({ kind, message, icon, action }: NoticeProps): ReactEleme
   return (
     <View style={[styles.notice, { backgroundColor: palette[appearance.fill] }]}>
       <Icon name={icon ?? appearance.icon} size={20} color={appearance.color} />
-      <AppText
-        role={kind === 'error' ? 'alert' : undefined}
-        variant="caption"
-        style={styles.message}
-      >
-        {message}
-      </AppText>
-      {action !== undefined && (
-        <Touchable onPress={action.onPress} style={styles.action}>
-          <AppText variant="captionStrong" color="accent" isCentered>
-            {action.label}
-          </AppText>
-        </Touchable>
-      )}
+      <View style={styles.content}>
+        <AppText
+          role={kind === 'error' ? 'alert' : undefined}
+          variant="caption"
+          style={styles.message}
+        >
+          {message}
+        </AppText>
+        {action !== undefined && (
+          <Touchable onPress={action.onPress} style={styles.action}>
+            <AppText variant="captionStrong" color="accent" isCentered>
+              {action.label}
+            </AppText>
+          </Touchable>
+        )}
+      </View>
     </View>
   );
 }
@@ -58,10 +60,18 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radius.md,
   },
-  message: { flex: 1, paddingVertical: spacing.md },
+  // A long action label moves to a line of its own.
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+  },
+  message: { flexGrow: 1, flexBasis: '60%', paddingVertical: spacing.md },
   action: {
     minWidth: MIN_TOUCH_SIZE,
-    maxWidth: '35%',
+    maxWidth: '100%',
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
   },
