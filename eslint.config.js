@@ -23,7 +23,7 @@ module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'ios', 'android', 'server', 'src/api/generated']),
   expoConfig,
   {
-    settings: { 'import/resolver': { typescript: true } },
+    settings: { 'import/internal-regex': '^@/', 'import/resolver': { typescript: true } },
     rules: {
       'no-restricted-syntax': [
         'error',
@@ -37,7 +37,6 @@ module.exports = defineConfig([
         'error',
         {
           groups: [['builtin', 'external'], 'internal', 'parent', ['sibling', 'index']],
-          pathGroups: [{ pattern: '@/**', group: 'internal' }],
           'newlines-between': 'always',
           alphabetize: { order: 'asc', caseInsensitive: true },
         },

@@ -1,9 +1,10 @@
 import './preview.css';
 
-import { AppRoot } from '@/src/AppRoot';
-import { createAppStore } from '@/src/store/createAppStore';
 import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
+
+import { AppRoot } from '@/src/AppRoot';
+import { createAppStore } from '@/src/store/createAppStore';
 
 import { PreviewPanel } from './PreviewPanel';
 import { createPreviewServices } from './services/createPreviewServices';

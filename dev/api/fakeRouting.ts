@@ -1,6 +1,7 @@
+import type { ZodType } from 'zod';
+
 import { ApiError } from '@/src/api/ApiError';
 import type { ErrorCode } from '@/src/api/generated';
-import type { ZodType } from 'zod';
 
 import type { FakeAccount, FakeDatabase, FakePost } from './fakeDatabase';
 

@@ -1,6 +1,5 @@
-import path from 'node:path';
-
 import { chromium } from '@playwright/test';
+import path from 'node:path';
 
 import { LAUNCH_OPTIONS } from '@/e2e/support/environment';
 import { getFigureColor, palette } from '@/src/theme/colors';

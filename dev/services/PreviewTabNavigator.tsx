@@ -1,8 +1,9 @@
-import type { TabNavigatorProps } from '@/src/services/tabNavigator';
-import { fontFamily, palette } from '@/src/theme';
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
+
+import type { TabNavigatorProps } from '@/src/services/tabNavigator';
+import { fontFamily, palette } from '@/src/theme';
 
 /** In a browser, `NativeTabs` draws a top bar without icons. */
 export function PreviewTabNavigator({ tabs }: TabNavigatorProps): ReactElement {

@@ -1,6 +1,7 @@
+import * as Clipboard from 'expo-clipboard';
+
 import type { ApiTransport, CommunityServices } from '@/src/services/community';
 import { createHttpTransport } from '@/src/services/createHttpTransport';
-import * as Clipboard from 'expo-clipboard';
 
 import { addSampleData } from '../api/addSampleData';
 import { createFakeTransport } from '../api/createFakeTransport';

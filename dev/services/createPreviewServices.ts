@@ -1,5 +1,6 @@
-import type { Services } from '@/src/services';
 import { getLocales } from 'expo-localization';
+
+import type { Services } from '@/src/services';
 
 import { createPreviewAudioServices } from './createPreviewAudioServices';
 import { createPreviewCommunityServices } from './createPreviewCommunityServices';

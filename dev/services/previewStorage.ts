@@ -1,5 +1,6 @@
-import type { KeyValueStorage } from '@/src/services/keyValueStorage';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import type { KeyValueStorage } from '@/src/services/keyValueStorage';
 
 import { getPreviewControl } from '../previewControls';
 

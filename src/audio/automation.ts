@@ -1,7 +1,7 @@
 import type { AudioEngine, EngineGain, EngineParam } from './engine';
 
 /** An event that reaches the audio thread after its start time is applied as a step, which clicks. */
-export const LOOKAHEAD_SEC = 0.025;
+const LOOKAHEAD_SEC = 0.025;
 export const RAMP_SEC = 0.02;
 const GLIDE_TIME_CONSTANT_SEC = 0.01;
 

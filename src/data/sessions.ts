@@ -2,7 +2,6 @@ export const SESSION_KINDS = ['timer', 'binaural', 'breathing', 'resequencer'] a
 export const SESSION_STATUSES = ['running', 'paused', 'completed', 'cancelled'] as const;
 
 export type SessionKind = (typeof SESSION_KINDS)[number];
-export type SessionStatus = (typeof SESSION_STATUSES)[number];
 
 export const MIN_SESSION_MINUTES = 1;
 export const MAX_SESSION_MINUTES = 180;

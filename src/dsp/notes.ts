@@ -1,7 +1,5 @@
 export const NOTE_NAMINGS = ['letters', 'solfege'] as const;
 
-export type NoteNaming = (typeof NOTE_NAMINGS)[number];
-
 export interface NotePosition {
   /** MIDI note number; A4 is 69. */
   noteNumber: number;

@@ -33,7 +33,7 @@ function applyButterworth(
   return output;
 }
 
-export function applyHighPass(signal: Float32Array, options: FilterOptions): Float32Array {
+function applyHighPass(signal: Float32Array, options: FilterOptions): Float32Array {
   return applyButterworth(signal, 'highPass', options);
 }
 

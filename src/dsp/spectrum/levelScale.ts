@@ -1,5 +1,5 @@
 /** Added to dBFS for display. It is the same for every phone, so displayed levels are approximate. */
-export const CALIBRATION_OFFSET_DB = 94;
+const CALIBRATION_OFFSET_DB = 94;
 
 /** The level axis of the bars runs from 0 to this calibrated level. */
 export const MAX_DISPLAY_LEVEL_DB = 100;
