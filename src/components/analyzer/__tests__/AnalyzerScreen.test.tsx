@@ -74,12 +74,12 @@ describe('AnalyzerScreen', () => {
     [19.8, '20.0'],
   ])('passes a reading of %f Hz to the save sheet as %s', async (frequencyHz, hz) => {
     await openAnalyzer(generateSine({ ...options, frequencyHz }));
-    const push = jest.spyOn(router, 'push').mockImplementationOnce(() => {});
+    const navigate = jest.spyOn(router, 'navigate').mockImplementationOnce(() => {});
 
     fireEvent.press(screen.getByRole('button', { name: 'Save as tone' }));
     await advanceTime();
 
-    expect(push).toHaveBeenLastCalledWith({
+    expect(navigate).toHaveBeenLastCalledWith({
       pathname: '/save-tone',
       params: { hz, waveform: 'sine' },
     });
