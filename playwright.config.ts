@@ -29,6 +29,7 @@ export default defineConfig({
   projects: [
     { name: 'acceptance', testDir: 'e2e/acceptance' },
     { name: 'screenshots', testDir: 'e2e/screenshots' },
+    { name: 'timing', testDir: 'e2e/timing', workers: 1, timeout: 900_000 },
   ],
   // Outside CI, servers that are already running are reused, which shortens the edit loop.
   webServer: [
