@@ -90,7 +90,7 @@ defineScreenshots('compose', async ({ page, t, capture }) => {
 
   await getButton(page, t('compose.attachTone')).click();
   await capture('compose-attach-tone');
-  await getButton(page, /528/).click();
+  await page.getByRole('radio', { name: /528/ }).click();
   await page.getByRole('textbox').fill('One bowl, struck once, left to fade. '.repeat(30));
   await capture('compose-too-long');
 

@@ -32,7 +32,7 @@ export function EntryLinkCells({
     <ParameterRow>
       <ParameterCell
         label={t('journal.fields.tone')}
-        value={toneName ?? t('journal.links.noTone')}
+        value={toneName ?? t('tones.none')}
         onPress={() => openSheet('/journal-tone')}
       />
       <ParameterCell

@@ -3,7 +3,6 @@ import type { ComponentType, ReactElement } from 'react';
 
 import { useEntryDraft } from '@/src/hooks/journal/useEntryDraft';
 import { useEntryParams } from '@/src/hooks/journal/useEntryParams';
-import { useGoBack } from '@/src/hooks/useGoBack';
 import { useAppSelector } from '@/src/hooks/useStore';
 import type { EntryLinks } from '@/src/store/journal/entry';
 import { selectIsJournalLoaded } from '@/src/store/journal/journalSlices';
@@ -11,6 +10,7 @@ import { selectIsJournalLoaded } from '@/src/store/journal/journalSlices';
 import { Sheet } from '../layout/Sheet';
 
 export interface LinkOptionsProps {
+  title: string;
   links: EntryLinks;
   onChange: (changes: EntryLinks) => void;
 }
@@ -20,26 +20,17 @@ interface LinkSheetProps {
   Options: ComponentType<LinkOptionsProps>;
 }
 
-function DraftOptions({
-  id,
-  Options,
-}: Pick<LinkSheetProps, 'Options'> & { id: string }): ReactElement {
-  const goBack = useGoBack();
+function DraftOptions({ id, title, Options }: LinkSheetProps & { id: string }): ReactElement {
   const { fields, updateFields } = useEntryDraft(id);
-
-  function handleChange(changes: EntryLinks): void {
-    updateFields(changes);
-    goBack();
-  }
-
-  return <Options links={fields} onChange={handleChange} />;
+  return <Options title={title} links={fields} onChange={updateFields} />;
 }
 
-/** A form sheet that changes the links of the editor's draft, and then closes. */
+/** Binds the form sheet `Options` to the links of the editor's draft. */
 export function LinkSheet({ title, Options }: LinkSheetProps): ReactElement {
   const { id } = useEntryParams();
   const isLoaded = useAppSelector(selectIsJournalLoaded);
 
   if (id === undefined) return <Redirect href="/journal" />;
-  return <Sheet title={title}>{isLoaded && <DraftOptions id={id} Options={Options} />}</Sheet>;
+  if (!isLoaded) return <Sheet title={title}>{null}</Sheet>;
+  return <DraftOptions id={id} title={title} Options={Options} />;
 }

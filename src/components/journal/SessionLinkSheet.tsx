@@ -5,8 +5,7 @@ import { useFormatters } from '@/src/hooks/useFormatters';
 import { useAppSelector } from '@/src/hooks/useStore';
 import { selectSessions } from '@/src/store/sessions/sessionHistorySlice';
 
-import { AppText } from '../ui/AppText';
-import { OptionList } from '../ui/OptionList';
+import { OptionSheet } from '../layout/OptionSheet';
 
 import { formatSessionName } from './formatSessionName';
 import { LinkSheet } from './LinkSheet';
@@ -14,7 +13,7 @@ import type { LinkOptionsProps } from './LinkSheet';
 
 const RECENT_SESSION_COUNT = 30;
 
-function SessionOptions({ links, onChange }: LinkOptionsProps): ReactElement {
+function SessionOptions({ title, links, onChange }: LinkOptionsProps): ReactElement {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const sessions = useAppSelector(selectSessions)
@@ -35,20 +34,15 @@ function SessionOptions({ links, onChange }: LinkOptionsProps): ReactElement {
     onChange({ sessionId: session?.id, toneId: links.toneId ?? session?.toneId });
   }
 
+  const hint = sessions.length === 0 ? t('journal.links.sessionsHint') : undefined;
   return (
-    <>
-      <OptionList
-        label={t('journal.fields.session')}
-        options={options}
-        value={links.sessionId ?? null}
-        onChange={handleChange}
-      />
-      {sessions.length === 0 && (
-        <AppText variant="caption" color="secondary" isCentered>
-          {t('journal.links.sessionsHint')}
-        </AppText>
-      )}
-    </>
+    <OptionSheet
+      title={title}
+      options={options}
+      value={links.sessionId ?? null}
+      onChange={handleChange}
+      hint={hint}
+    />
   );
 }
 

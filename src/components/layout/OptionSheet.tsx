@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useGoBack } from '@/src/hooks/useGoBack';
 
+import { AppText } from '../ui/AppText';
 import { OptionList } from '../ui/OptionList';
 import type { ListOption } from '../ui/OptionList';
 
@@ -12,6 +13,8 @@ interface OptionSheetProps<Value> {
   options: readonly ListOption<Value>[];
   value: Value;
   onChange: (value: Value) => void;
+  /** Shown under the options. */
+  hint?: string;
 }
 
 /** A form sheet that closes when an option is chosen. */
@@ -20,6 +23,7 @@ export function OptionSheet<Value extends string | number | null>({
   options,
   value,
   onChange,
+  hint,
 }: OptionSheetProps<Value>): ReactElement {
   const goBack = useGoBack();
 
@@ -31,6 +35,11 @@ export function OptionSheet<Value extends string | number | null>({
   return (
     <Sheet title={title}>
       <OptionList label={title} options={options} value={value} onChange={handleChange} />
+      {hint !== undefined && (
+        <AppText variant="caption" color="secondary" isCentered>
+          {hint}
+        </AppText>
+      )}
     </Sheet>
   );
 }
