@@ -1,4 +1,6 @@
 import '@expo/metro-runtime';
+// Installs the loader of the split bundle below.
+import 'expo';
 
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 

@@ -1,4 +1,5 @@
 body {
+  --expo-router-modal-width: 430px;
   background: #202024;
   color-scheme: dark;
 }

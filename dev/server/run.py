@@ -10,6 +10,7 @@ import secrets
 import signal
 import sys
 from pathlib import Path
+from types import FrameType
 from urllib.parse import quote
 
 import uvicorn
@@ -49,9 +50,17 @@ def build_settings(database_url: str, jwt_secret: str, smtp_port: int) -> Settin
     )
 
 
+class GracefulServer(uvicorn.Server):
+    """Under `npm run dev` Ctrl-C arrives twice, and Uvicorn would abort on the second SIGINT."""
+
+    def handle_exit(self, sig: int, frame: FrameType | None) -> None:
+        super().handle_exit(signal.SIGTERM, frame)
+
+
 def serve_api(settings: Settings, host: str, port: int) -> None:
     app = create_app(settings)
-    uvicorn.run(app, host=host, port=port, access_log=False, timeout_graceful_shutdown=2)
+    config = uvicorn.Config(app, host, port, access_log=False, timeout_graceful_shutdown=2)
+    GracefulServer(config).run()
 
 
 def print_mail(mail: ReceivedMail) -> None:
