@@ -2,7 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { feedMicrophone } from '@/testing/feedMicrophone';
-import { advanceTime, renderApp } from '@/testing/renderApp';
+import { pressControl } from '@/testing/pressControl';
+import { renderApp } from '@/testing/renderApp';
 import {
   generatePartials,
   generatePinkNoise,
@@ -76,8 +77,7 @@ describe('AnalyzerScreen', () => {
     await openAnalyzer(generateSine({ ...options, frequencyHz }));
     const navigate = jest.spyOn(router, 'navigate').mockImplementationOnce(() => {});
 
-    fireEvent.press(screen.getByRole('button', { name: 'Save as tone' }));
-    await advanceTime();
+    await pressControl('button', 'Save as tone');
 
     expect(navigate).toHaveBeenLastCalledWith({
       pathname: '/save-tone',

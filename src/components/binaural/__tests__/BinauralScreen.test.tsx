@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { selectCurrentSession } from '@/src/store/sessions/currentSessionSlice';
 import { startSession } from '@/src/store/sessions/sessionThunks';
-import { pressControl } from '@/testing/audio/pressControl';
+import { pressControl } from '@/testing/pressControl';
 import { renderApp } from '@/testing/renderApp';
 
 const PROMPT = 'Connect headphones';

@@ -7,7 +7,7 @@ import { updateBreathingSetup } from '@/src/store/breathing/breathingThunks';
 import { foregroundChanged } from '@/src/store/lifecycleSlice';
 import { selectCurrentSession } from '@/src/store/sessions/currentSessionSlice';
 import { startSession } from '@/src/store/sessions/sessionThunks';
-import { pressControl } from '@/testing/audio/pressControl';
+import { pressControl } from '@/testing/pressControl';
 import { advanceTime, dispatchAction, renderApp } from '@/testing/renderApp';
 
 jest.mock('react-native-reanimated', () => ({

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { ApiError } from '@/src/api/ApiError';
 import { createSignedInServices } from '@/testing/community/fakeMembers';
 import { enterText, pressButton } from '@/testing/community/userActions';
+import { pressControl } from '@/testing/pressControl';
 import { advanceTime, renderApp } from '@/testing/renderApp';
 
 async function renderDraft(text, options = {}) {
@@ -55,7 +56,7 @@ it('does not show the rules for the second post', async () => {
 it('publishes without a tone that was attached and removed', async () => {
   const { apiDatabase } = await renderDraft('Hello');
   await pressButton('Attach a tone');
-  await pressButton(/528/);
+  await pressControl('radio', /528/);
   await pressButton('Remove tone');
   await pressButton('Publish');
   expect(apiDatabase.posts).toMatchObject([{ toneId: null, toneHz: null }]);

@@ -7,6 +7,7 @@ import { convertHzToPosition } from '@/src/dsp/spectrum/logAxis';
 import { saveSoundSettings } from '@/src/store/playback/soundSettingsSlice';
 import { selectCustomTones } from '@/src/store/tones/customTonesSlice';
 import { selectFavoriteTones } from '@/src/store/tones/toneSelectors';
+import { pressControl } from '@/testing/pressControl';
 import { advanceTime, dispatchAction, renderApp } from '@/testing/renderApp';
 
 import { TRACK_INSET } from '../FrequencySlider';
@@ -15,11 +16,6 @@ const { width: WINDOW_WIDTH } = Dimensions.get('window');
 
 function getReadout() {
   return screen.getByTestId('generator-frequency');
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
 }
 
 /** Touches the slider at the first x, moves through the others and releases. */
@@ -36,15 +32,15 @@ async function dragSlider(startX, ...pathXs) {
 }
 
 async function typeFrequency(text) {
-  await pressButton(/Type a frequency/);
+  await pressControl('button', /Type a frequency/);
   fireEvent.changeText(screen.getByLabelText('Frequency in Hz'), text);
-  await pressButton('Done');
+  await pressControl('button', 'Done');
 }
 
 async function saveAsFavorite(name) {
-  await pressButton('Save as favorite');
+  await pressControl('button', 'Save as favorite');
   fireEvent.changeText(screen.getByLabelText('Name'), name);
-  await pressButton('Save');
+  await pressControl('button', 'Save');
 }
 
 describe('the slider', () => {
@@ -96,7 +92,7 @@ describe('the slider', () => {
 it('silences the tone on Stop', async () => {
   const { services } = await renderApp('/generator');
   await dragSlider(WINDOW_WIDTH / 2);
-  await pressButton('Stop');
+  await pressControl('button', 'Stop');
   services.audioEngine.advanceClock(1);
   expect(services.audioEngine.getSoundingFrequencies()).toEqual([]);
 });
@@ -108,7 +104,7 @@ it.each([
   ['Raise by 1 Hz', '441.0 Hz'],
 ])('applies "%s"', async (buttonName, expectedText) => {
   await renderApp('/generator');
-  await pressButton(buttonName);
+  await pressControl('button', buttonName);
   expect(getReadout()).toHaveTextContent(expectedText);
 });
 

@@ -1,16 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { store as routerStore } from 'expo-router/build/global-state/router-store';
 
 import { saveSession } from '@/src/store/sessions/sessionHistorySlice';
 import { toggleFavorite } from '@/src/store/tones/toneThunks';
+import { pressControl } from '@/testing/pressControl';
 import { advanceTime, dispatchAction, renderApp } from '@/testing/renderApp';
 
 import { chooseGridLayout } from '../chooseGridLayout';
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
-}
 
 /** Opens Home at 23:59 on the day of a completed session. */
 async function renderAfterSession() {
@@ -44,7 +40,7 @@ it.each([
   [/Find a tone you love/, '/tones'],
 ])('opens from %s the route %s', async (buttonName, expectedPathname) => {
   await renderApp('/');
-  await pressButton(buttonName);
+  await pressControl('button', buttonName);
   expect(routerStore.getRouteInfo().pathname).toBe(expectedPathname);
 });
 
@@ -66,23 +62,21 @@ it('updates the streak when the date changes while it is open', async () => {
 it('plays a favorite', async () => {
   const { store, services } = await renderApp('/');
   await dispatchAction(store, toggleFavorite('solfeggio-528'));
-  await pressButton('Play Solfeggio Mi, 528 Hz');
+  await pressControl('button', 'Play Solfeggio Mi, 528 Hz');
   expect(services.audioEngine.getSoundingFrequencies()).toEqual([528]);
 });
 
 it('shows the high-pitch notice while a repellent favorite plays', async () => {
   const { store } = await renderApp('/');
   await dispatchAction(store, toggleFavorite('pet-repel-19000'));
-  await pressButton(/^Play Whistle II/);
+  await pressControl('button', /^Play Whistle II/);
   expect(screen.getByText(/Don’t turn it up/)).toBeOnTheScreen();
 });
 
 it('translates the tool titles after the language switch', async () => {
   await renderApp('/');
-  fireEvent.press(screen.getByRole('button', { name: 'Change language: English' }));
-  await advanceTime();
-  fireEvent.press(screen.getByRole('radio', { name: /Kiswahili/ }));
-  await advanceTime();
+  await pressControl('button', 'Change language: English');
+  await pressControl('radio', /Kiswahili/);
   expect(screen.getByRole('button', { name: 'Kichanganuzi' })).toBeOnTheScreen();
 });
 

@@ -4,11 +4,10 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { selectEntries, selectUnsavedDrafts } from '@/src/store/journal/journalSlices';
 import { encodeRecord } from '@/src/store/persistence/recordFormat';
-import { pressControl } from '@/testing/audio/pressControl';
 import { createFakeServices } from '@/testing/createFakeServices';
 import { createEntry, createSession } from '@/testing/createPracticeRecords';
 import { createMemoryStorage } from '@/testing/fakes/createMemoryStorage';
-import { pressControlTwice } from '@/testing/pressControlTwice';
+import { pressControl, pressControlTwice } from '@/testing/pressControl';
 import { advanceTime, renderApp } from '@/testing/renderApp';
 
 const SESSION = createSession('2027-01-04', { id: 'session', toneId: 'solfeggio-528' });

@@ -1,13 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { updateSettings } from '@/src/store/settings/settingsSlice';
 import { createFakeServices } from '@/testing/createFakeServices';
-import { advanceTime, dispatchAction, renderApp } from '@/testing/renderApp';
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
-}
+import { pressControl } from '@/testing/pressControl';
+import { dispatchAction, renderApp } from '@/testing/renderApp';
 
 function renderWithUnreadableStorage(deviceLanguageCode) {
   const services = createFakeServices({ deviceLanguageCode });
@@ -17,7 +13,7 @@ function renderWithUnreadableStorage(deviceLanguageCode) {
 
 it('leads from an unknown route to Home', async () => {
   await renderApp('/no-such-route');
-  await pressButton('Go to Home');
+  await pressControl('button', 'Go to Home');
   expect(screen.getByText('Tuner')).toBeOnTheScreen();
 });
 
@@ -28,7 +24,7 @@ it('shows the error screen in the device language when storage cannot be read', 
 
 it('launches on Retry once storage can be read', async () => {
   await renderWithUnreadableStorage('en');
-  await pressButton('Retry');
+  await pressControl('button', 'Retry');
   expect(screen.getByText('Tuner')).toBeOnTheScreen();
 });
 
@@ -47,6 +43,6 @@ it('offers to write a change again after the write failed', async () => {
   const { store, services } = await renderApp('/tuner');
   jest.spyOn(services.storage, 'multiSet').mockRejectedValueOnce(new Error('Disk is full'));
   await dispatchAction(store, updateSettings({ a4Hz: 432 }));
-  await pressButton('Retry');
+  await pressControl('button', 'Retry');
   expect(services.storage.entries.get('antinode/settings/current')).toContain('"a4Hz":432');
 });

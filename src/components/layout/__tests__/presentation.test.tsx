@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressControl } from '@/testing/audio/pressControl';
-import { pressControlTwice } from '@/testing/pressControlTwice';
+import { pressControl, pressControlTwice } from '@/testing/pressControl';
 import { renderApp } from '@/testing/renderApp';
 
 it('limits the back swipe to the edge of the screen', async () => {

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 
 import { foregroundChanged } from '@/src/store/lifecycleSlice';
 import { createFakeServices } from '@/testing/createFakeServices';
+import { pressControl } from '@/testing/pressControl';
 import { advanceTime, dispatchAction, renderApp } from '@/testing/renderApp';
 
 function renderWithoutPermission() {
@@ -71,7 +72,6 @@ it('starts on Retry after a failed start', async () => {
   const services = createFakeServices();
   services.microphone.start.mockRejectedValueOnce(new Error('Device is busy'));
   await renderApp('/tuner', services);
-  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
-  await advanceTime();
+  await pressControl('button', 'Retry');
   expect(services.microphone.stream).not.toBeNull();
 });

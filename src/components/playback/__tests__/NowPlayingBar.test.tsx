@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 
 import { playSound } from '@/src/store/playback/playbackThunks';
 import { startSession } from '@/src/store/sessions/sessionThunks';
-import { pressControl } from '@/testing/audio/pressControl';
+import { pressControl } from '@/testing/pressControl';
 import { advanceTime, renderApp } from '@/testing/renderApp';
 
 import { formatClock } from '../formatClock';

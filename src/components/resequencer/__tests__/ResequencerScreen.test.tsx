@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { soundSettingsSlice } from '@/src/store/playback/soundSettingsSlice';
-import { pressControl } from '@/testing/audio/pressControl';
+import { pressControl } from '@/testing/pressControl';
 import { advanceTime, renderApp } from '@/testing/renderApp';
 
 import { createStrandPath } from '../helixPaths';

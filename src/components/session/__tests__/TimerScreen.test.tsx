@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { selectCurrentSession } from '@/src/store/sessions/currentSessionSlice';
 import { selectSessionSettings } from '@/src/store/sessions/sessionSettingsSlice';
 import { startSession } from '@/src/store/sessions/sessionThunks';
-import { pressControl } from '@/testing/audio/pressControl';
+import { pressControl } from '@/testing/pressControl';
 import { advanceTime, renderApp } from '@/testing/renderApp';
 
 async function startTimer() {

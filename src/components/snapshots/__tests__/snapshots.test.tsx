@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { saveChangedRecords } from '@/src/store/persistence/storageThunks';
 import { saveSnapshot, selectSnapshots } from '@/src/store/snapshots/snapshotsSlice';
 import { createSnapshot } from '@/testing/createSnapshot';
+import { pressControl } from '@/testing/pressControl';
 import { advanceTime, dispatchAction, layOutPlots, renderApp } from '@/testing/renderApp';
 import { startTestStore } from '@/testing/startTestStore';
 
@@ -96,8 +97,7 @@ describe('snapshot detail', () => {
   it('deletes the snapshot and shows the list', async () => {
     const { store } = await openWithSnapshots('/snapshots/bowl');
 
-    fireEvent.press(screen.getByRole('button', { name: 'Delete' }));
-    await advanceTime();
+    await pressControl('button', 'Delete');
 
     expect(listIds(store)).toEqual(['gong', 'fridge']);
     expect(screen.getByRole('button', { name: /Gong/ })).toBeOnTheScreen();

@@ -1,9 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { selectSnapshots } from '@/src/store/snapshots/snapshotsSlice';
 import { createFakeServices } from '@/testing/createFakeServices';
 import { feedMicrophone } from '@/testing/feedMicrophone';
-import { advanceTime, renderApp } from '@/testing/renderApp';
+import { pressControl } from '@/testing/pressControl';
+import { renderApp } from '@/testing/renderApp';
 import { generateSilence, generateSine } from '@/testing/signals';
 
 const options = { sampleRate: 48000, durationSeconds: 1 };
@@ -16,8 +17,7 @@ async function openSpectrum(signal) {
 }
 
 async function pressSnapshot() {
-  fireEvent.press(screen.getByRole('button', { name: 'Snapshot' }));
-  await advanceTime();
+  await pressControl('button', 'Snapshot');
 }
 
 describe('SpectrumScreen', () => {

@@ -3,13 +3,8 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import { selectDraft } from '@/src/store/community/draftSlice';
 import { saveCustomTone, selectCustomTones } from '@/src/store/tones/customTonesSlice';
 import { createCustomTone } from '@/testing/createCustomTone';
-import { pressControlTwice } from '@/testing/pressControlTwice';
-import { advanceTime, dispatchAction, renderApp } from '@/testing/renderApp';
-
-async function pressControl(role, name) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime();
-}
+import { pressControl, pressControlTwice } from '@/testing/pressControl';
+import { dispatchAction, renderApp } from '@/testing/renderApp';
 
 function getListedFrequencies() {
   return within(screen.getByTestId('tone-list'))

@@ -3,7 +3,8 @@ import { AccessibilityInfo } from 'react-native';
 
 import { updateSettings } from '@/src/store/settings/settingsSlice';
 import { feedMicrophone } from '@/testing/feedMicrophone';
-import { advanceTime, dispatchAction, renderApp } from '@/testing/renderApp';
+import { pressControl } from '@/testing/pressControl';
+import { dispatchAction, renderApp } from '@/testing/renderApp';
 import { generateHarmonicTone, generateSilence } from '@/testing/signals';
 
 const sampleRate = 44_100;
@@ -93,8 +94,7 @@ it('spells the half-step-down tuning with flats', async () => {
 it('applies the tuning that is chosen in the sheet', async () => {
   await renderTuner({ tunerMode: 'guitar' });
   fireEvent.press(screen.getByRole('button', { name: 'Tuning: Standard' }));
-  fireEvent.press(screen.getByRole('radio', { name: /DADGAD/ }));
-  await advanceTime();
+  await pressControl('radio', /DADGAD/);
   expect(getStringLabels()).toEqual(['D 2', 'A 2', 'D 3', 'G 3', 'A 3', 'D 4']);
 });
 
@@ -115,8 +115,7 @@ describe('the reference tone', () => {
   it('sounds the selected string', async () => {
     const { services } = await renderTuner({ tunerMode: 'guitar' });
     fireEvent.press(screen.getByRole('radio', { name: 'A 2' }));
-    fireEvent.press(screen.getByRole('button', { name: 'Play reference tone A 2' }));
-    await advanceTime();
+    await pressControl('button', 'Play reference tone A 2');
     expect(Math.min(...services.audioEngine.getSoundingFrequencies())).toBeCloseTo(110);
   });
 

@@ -3,7 +3,7 @@ import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { selectSettings, updateSettings } from '@/src/store/settings/settingsSlice';
 import { typography } from '@/src/theme';
-import { pressControl } from '@/testing/audio/pressControl';
+import { pressControl } from '@/testing/pressControl';
 import { advanceTime, dispatchAction, renderApp } from '@/testing/renderApp';
 
 import { AppText } from '../AppText';
