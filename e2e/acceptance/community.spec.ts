@@ -9,6 +9,9 @@ import { getButton, getPost, openSignedIn, SAMPLE_LOGINS, server } from '../supp
 import { API_URL } from '../support/environment';
 import { expect, test } from '../support/test';
 
+// These tests share the server's one feed, so they run one at a time.
+test.describe.configure({ mode: 'default' });
+
 async function createPost(fields = {}) {
   const author = await signUp(server);
   return author.api.createPost({ text: `Post ${randomUUID()}`, ...fields });
