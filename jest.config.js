@@ -25,6 +25,8 @@ function createNativeProject(platform, testMatch) {
 /** `*.test.ts` runs on Node, `*.test.tsx` on the iOS preset, `*.platforms.test.tsx` on both presets. */
 module.exports = {
   testTimeout: 60_000,
+  // Each file that renders the app loads its own CanvasKit, so workers are recycled.
+  workerIdleMemoryLimit: '1.5GB',
   projects: [
     {
       ...sharedOptions,
