@@ -1,4 +1,4 @@
-import { Stack, useRouter } from 'expo-router';
+import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -58,8 +58,6 @@ export function GeneratorScreen(): ReactElement {
         />
       }
     >
-      {/* From iOS 26 a swipe anywhere goes back, which would compete with the sliders. */}
-      <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
       <FrequencyReadout />
       <WaveformPlot waveform={waveform} position={sliderState.position} isPlaying={isPlaying} />
       <FrequencySlider state={sliderState} />

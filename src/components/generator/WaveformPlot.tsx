@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { isHighPitched } from '@/src/data/tones';
+import { useAnnouncement } from '@/src/hooks/useAnnouncement';
 import { useAppSelector } from '@/src/hooks/useStore';
 import { selectSoundSettings } from '@/src/store/playback/soundSettingsSlice';
 import { SCREEN_PADDING, spacing } from '@/src/theme';
@@ -21,6 +22,7 @@ export function WaveformPlot(canvasProps: WaveformCanvasProps): ReactElement {
   const hasNotice = useAppSelector((state) =>
     isHighPitched(selectSoundSettings(state).generatorHz),
   );
+  useAnnouncement(hasNotice ? t('tones.highPitch') : null);
   return (
     <View style={styles.container}>
       <PlotArea
@@ -31,7 +33,7 @@ export function WaveformPlot(canvasProps: WaveformCanvasProps): ReactElement {
         {(size) => <WaveformCanvas {...canvasProps} size={size} />}
       </PlotArea>
       {hasNotice && (
-        <View aria-live="polite" style={styles.notice}>
+        <View style={styles.notice}>
           <HighPitchNotice />
         </View>
       )}

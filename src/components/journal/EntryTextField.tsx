@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
+import { useAnnouncement } from '@/src/hooks/useAnnouncement';
 import {
   MAX_FONT_SCALE,
   MIN_TOUCH_SIZE,
@@ -25,6 +26,7 @@ export function EntryTextField({
 }: TextFieldProps): ReactElement {
   const { multiline } = inputProps;
   const message = error ?? hint;
+  useAnnouncement(error);
   return (
     <View style={[styles.field, multiline && styles.growing]}>
       <AppText
