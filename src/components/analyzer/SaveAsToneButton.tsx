@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
-import { MAX_FREQUENCY_HZ, MIN_FREQUENCY_HZ } from '@/src/data/limits';
+import { clampFrequency } from '@/src/data/limits';
 import type { AnalyzerReadout } from '@/src/hooks/analysis/useAnalyzer';
 import { useReadout } from '@/src/hooks/useReadoutChannel';
 import type { ReadoutChannel } from '@/src/hooks/useReadoutChannel';
@@ -26,7 +26,7 @@ export function SaveAsToneButton({
   function handlePress(): void {
     const { frequencyHz } = readouts.getValue();
     if (frequencyHz === null) return;
-    const hz = Math.min(MAX_FREQUENCY_HZ, Math.max(MIN_FREQUENCY_HZ, frequencyHz)).toFixed(1);
+    const hz = clampFrequency(frequencyHz).toFixed(1);
     router.navigate({ pathname: '/save-tone', params: { hz, waveform: 'sine' } });
   }
 

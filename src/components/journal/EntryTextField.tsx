@@ -1,17 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '@/src/hooks/useAnnouncement';
-import {
-  MAX_FONT_SCALE,
-  MIN_TOUCH_SIZE,
-  palette,
-  SCREEN_PADDING,
-  spacing,
-  typography,
-} from '@/src/theme';
+import { MIN_TOUCH_SIZE, palette, SCREEN_PADDING, spacing, typography } from '@/src/theme';
 
 import { AppText } from '../ui/AppText';
+import { AppTextInput } from '../ui/AppTextInput';
 import type { TextFieldProps } from '../ui/TextField';
 
 /**
@@ -38,12 +32,8 @@ export function EntryTextField({
         {label}
       </AppText>
       <View style={multiline && styles.bodyArea}>
-        <TextInput
+        <AppTextInput
           aria-label={label}
-          keyboardAppearance="dark"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          placeholderTextColor={palette.muted}
-          selectionColor={palette.accent}
           {...inputProps}
           style={[styles.input, styles.inset, multiline ? styles.bodyInput : styles.titleInput]}
         />

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { useSoundDescriber } from '@/src/hooks/playback/useSoundDescriber';
 import { useRemainingSeconds } from '@/src/hooks/sessions/useRemainingSeconds';
 import { useAppDispatch } from '@/src/hooks/useStore';
-import { stopSound } from '@/src/store/playback/playbackThunks';
 import type { CurrentSession } from '@/src/store/sessions/currentSessionSlice';
 import {
   dismissSessionSummary,
@@ -17,6 +16,7 @@ import { IconButton } from '../ui/IconButton';
 
 import { formatClock } from './formatClock';
 import { NowPlayingRow } from './NowPlayingRow';
+import { StopSoundButton } from './StopSoundButton';
 
 /** A tool's session whose sound has been replaced is shown by the timer. */
 function getSessionRoute({ kind, sound }: CurrentSession): Href {
@@ -68,15 +68,7 @@ export function SessionRow({ session }: { session: CurrentSession }): ReactEleme
           onPress={() => dispatch(isRunning ? pauseSession() : resumeSession())}
         />
       )}
-      {isRunning && soundDescription && (
-        <IconButton
-          icon="stop"
-          label={t('common.stop')}
-          color="onAccent"
-          fill="accent"
-          onPress={() => dispatch(stopSound())}
-        />
-      )}
+      {isRunning && soundDescription && <StopSoundButton />}
     </NowPlayingRow>
   );
 }

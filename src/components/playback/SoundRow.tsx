@@ -6,13 +6,14 @@ import { useClockValue } from '@/src/hooks/playback/useClockValue';
 import { useSoundDescriber } from '@/src/hooks/playback/useSoundDescriber';
 import { useAppDispatch, useAppSelector } from '@/src/hooks/useStore';
 import { selectPausedSound } from '@/src/store/playback/playbackSlice';
-import { playSound, stopSound } from '@/src/store/playback/playbackThunks';
+import { playSound } from '@/src/store/playback/playbackThunks';
 import type { Sound } from '@/src/store/playback/sound';
 
 import { IconButton } from '../ui/IconButton';
 
 import { formatClock } from './formatClock';
 import { NowPlayingRow } from './NowPlayingRow';
+import { StopSoundButton } from './StopSoundButton';
 
 const ROUTE_BY_SOUND_KIND: Record<Sound['kind'], Href> = {
   tone: '/tones',
@@ -48,13 +49,7 @@ export function SoundRow({ sound }: { sound: Sound }): ReactElement | null {
           onPress={() => dispatch(playSound(sound))}
         />
       )}
-      <IconButton
-        icon="stop"
-        label={t('common.stop')}
-        color="onAccent"
-        fill="accent"
-        onPress={() => dispatch(stopSound())}
-      />
+      <StopSoundButton />
     </NowPlayingRow>
   );
 }

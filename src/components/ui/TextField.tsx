@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import type { ReactElement, Ref } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
-import type { TextInputProps } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import type { TextInput, TextInputProps } from 'react-native';
 
 import { useAnnouncement } from '@/src/hooks/useAnnouncement';
-import { BUTTON_HEIGHT, MAX_FONT_SCALE, palette, radius, spacing, typography } from '@/src/theme';
+import { BUTTON_HEIGHT, palette, radius, spacing, typography } from '@/src/theme';
 
 import { AppText } from './AppText';
+import { AppTextInput } from './AppTextInput';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
@@ -34,12 +35,8 @@ export function TextField({
       <AppText aria-hidden variant="label" color="secondary">
         {label}
       </AppText>
-      <TextInput
+      <AppTextInput
         aria-label={label}
-        keyboardAppearance="dark"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        placeholderTextColor={palette.muted}
-        selectionColor={palette.accent}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);

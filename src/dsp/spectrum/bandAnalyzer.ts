@@ -1,4 +1,4 @@
-import { MAX_FREQUENCY_HZ, MIN_FREQUENCY_HZ } from '../../data/limits';
+import { clampFrequency, MIN_FREQUENCY_HZ } from '../../data/limits';
 import { FRAME_SIZE } from '../frame';
 import { convertPowerToDb } from '../level';
 import { createHannWindow } from '../window';
@@ -46,7 +46,7 @@ function findPeakHz(power: Float64Array, binWidthHz: number): number {
   }
   const [left, center, right] = [-1, 0, 1].map((step) => Math.sqrt(power[peakBin + step]));
   const peakHz = (peakBin + (2 * (right - left)) / (left + 2 * center + right)) * binWidthHz;
-  return Math.min(MAX_FREQUENCY_HZ, Math.max(MIN_FREQUENCY_HZ, peakHz));
+  return clampFrequency(peakHz);
 }
 
 export function createBandAnalyzer({ sampleRate }: { sampleRate: number }): BandAnalyzer {

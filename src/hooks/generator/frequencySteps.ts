@@ -1,13 +1,9 @@
-import { MAX_FREQUENCY_HZ, MIN_FREQUENCY_HZ } from '@/src/data/limits';
+import { clampFrequency, MAX_FREQUENCY_HZ, MIN_FREQUENCY_HZ } from '@/src/data/limits';
 import { convertPositionToHz } from '@/src/dsp/spectrum/logAxis';
 
 const CENTIHERTZ_PER_HZ = 100;
 /** Below this frequency a step of 1 Hz is wider than half a point of the slider. */
 const MIN_INTEGER_SLIDER_HZ = 100;
-
-function clampFrequency(frequencyHz: number): number {
-  return Math.min(MAX_FREQUENCY_HZ, Math.max(MIN_FREQUENCY_HZ, frequencyHz));
-}
 
 /** Rounds each sum to 0.01 Hz, so that repeated steps accumulate no floating-point error. */
 export function addFrequencyStep(frequencyHz: number, stepHz: number): number {

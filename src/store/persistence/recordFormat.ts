@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import type { ZodType } from 'zod';
 
+import { parseJson } from '@/src/api/parseJson';
+
 /** Raising this requires a migration from every earlier version in `decodeRecord`. */
 const SCHEMA_VERSION = 1;
 
@@ -23,9 +25,6 @@ export function encodeRecord(record: unknown): string {
 
 /** Returns undefined if `text` is not JSON, has another version or fails `schema`. */
 export function decodeRecord(text: string, schema: ZodType): unknown {
-  try {
-    return schema.parse(envelopeSchema.parse(JSON.parse(text)).record);
-  } catch {
-    return undefined;
-  }
+  const envelope = parseJson(text, envelopeSchema);
+  return envelope && schema.safeParse(envelope.record).data;
 }
